@@ -1,0 +1,37 @@
+export const reminders = {
+  title: 'Reminders',
+  description: 'They move when the date moves. Tap one to change its time.',
+  count_zero: 'No reminders',
+  count_one: '{{count, digits}} reminder',
+  count_other: '{{count, digits}} reminders',
+  daysBefore_zero: 'On the day',
+  daysBefore_one: 'Day before',
+  daysBefore_other: '{{count, digits}} days before',
+  dayCount_zero: 'Same day',
+  dayCount_one: '{{count, digits}} day',
+  dayCount_other: '{{count, digits}} days',
+  day: 'How long before?',
+  summaryItem: '{{day}} {{time}}',
+  status: {
+    disabled: 'Off',
+    undated: 'Starts when you add the date',
+    passed: '{{date}}, already passed',
+    afterStart: '{{date}}, after the event starts',
+    pending: '{{date}}',
+  },
+  add: 'Add reminder',
+  usage: '{{used, digits}} of {{max, digits}}',
+  confirmTime: 'Set time',
+  remove: 'Remove reminder: {{reminder}}',
+  fallback: 'All reminder times have passed.',
+  addFallback: 'Remind me at {{time}}',
+};
+
+export const notifications = {
+  channelName: 'Invitation reminders',
+  overflow: { title: 'More invitations are coming up', body: 'Open Mawajeeb to keep your reminders going.' },
+  undetermined: 'Allow notifications to get your reminders.',
+  allow: 'Allow notifications',
+  denied: 'Notifications are off, so reminders will not reach you.',
+  schedulingFailed: 'Your invitations are saved, but their reminders could not be set.',
+};

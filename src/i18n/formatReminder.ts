@@ -1,0 +1,34 @@
+import type { LocalDate } from '@/lib/date/localDate';
+import { type Reminder, sortReminders } from '@/lib/reminder/Reminder';
+import { getFireDate } from '@/lib/reminder/reminderTiming';
+
+import type { Localizer } from './createLocalizer';
+
+/** Returns, for example, "Day before, 7:00 PM". */
+export function formatReminder(
+  { dayOffset, time }: Reminder,
+  { t, formatList, formatTime }: Localizer,
+): string {
+  return formatList([t('reminders.daysBefore', { count: Math.abs(dayOffset) }), formatTime(time)]);
+}
+
+/** Lists the enabled reminders on one line: by date if `eventDate` is known, and otherwise by offset. */
+export function formatReminderSummary(
+  reminders: readonly Reminder[],
+  eventDate: LocalDate | null,
+  localizer: Localizer,
+): string {
+  const { t, formatDayAndMonth, formatList, formatTime } = localizer;
+  const formatDay = (reminder: Reminder): string =>
+    eventDate === null
+      ? t('reminders.daysBefore', { count: Math.abs(reminder.dayOffset) })
+      : formatDayAndMonth(getFireDate(reminder, eventDate), 'gregorian');
+
+  return formatList(
+    sortReminders(reminders)
+      .filter((reminder) => reminder.enabled)
+      .map((reminder) =>
+        t('reminders.summaryItem', { day: formatDay(reminder), time: formatTime(reminder.time) }),
+      ),
+  );
+}
