@@ -1,0 +1,10 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders.push(...['src', 'test'].map((directory) => path.join(__dirname, '..', directory)));
+// expo-sqlite runs as WebAssembly in the browser.
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;

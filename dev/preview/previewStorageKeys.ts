@@ -1,0 +1,6 @@
+/** The localStorage keys that configure the preview's fakes. The browser tests set them before the page loads. */
+export const PREVIEW_STORAGE_KEYS = {
+  notificationPermission: 'preview.notificationPermission',
+  /** Any value makes opening the database fail. */
+  databaseError: 'preview.databaseError',
+};

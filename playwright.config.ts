@@ -1,0 +1,36 @@
+import { defineConfig } from '@playwright/test';
+
+import type { AppOptions } from './e2e/fixtures';
+import { findChromium } from './e2e/findChromium';
+
+const PREVIEW_PORT = Number(process.env.E2E_PORT ?? 8090);
+
+const SCREENSHOT_VARIANTS = [
+  { appLocale: 'ar', colorScheme: 'light', viewport: { width: 390, height: 844 } },
+  { appLocale: 'ar', colorScheme: 'dark', viewport: { width: 320, height: 693 } },
+  { appLocale: 'en', colorScheme: 'light', viewport: { width: 320, height: 693 } },
+  { appLocale: 'en', colorScheme: 'dark', viewport: { width: 430, height: 932 } },
+] as const;
+
+export default defineConfig<AppOptions>({
+  fullyParallel: true,
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    baseURL: `http://localhost:${PREVIEW_PORT}`,
+    launchOptions: { executablePath: findChromium() },
+    viewport: { width: 390, height: 844 },
+    timezoneId: 'Asia/Riyadh',
+    actionTimeout: 20_000,
+  },
+  projects: [
+    { name: 'e2e', testDir: 'e2e/flows' },
+    ...SCREENSHOT_VARIANTS.map((variant) => ({
+      name: `screenshots-${variant.appLocale}-${variant.colorScheme}-${variant.viewport.width}`,
+      testDir: 'e2e/screenshots',
+      use: { ...variant, deviceScaleFactor: 2 },
+    })),
+  ],
+  webServer: [{ command: `sirv dev/dist --single --quiet --port ${PREVIEW_PORT}`, port: PREVIEW_PORT }],
+});

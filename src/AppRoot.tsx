@@ -1,0 +1,15 @@
+import { ExpoRoot } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { AppProviders } from '@/components/shell/AppProviders';
+import type { AppContext } from '@/workflows/AppContext';
+
+const ROUTES = require.context('./app');
+
+export function AppRoot({ context }: { context: AppContext }): ReactNode {
+  return (
+    <AppProviders context={context}>
+      <ExpoRoot context={ROUTES} />
+    </AppProviders>
+  );
+}

@@ -1,0 +1,35 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+
+import { useLocalizer } from '@/hooks/useLocalizer';
+import { createThemedStyles } from '@/hooks/useTheme';
+import { RADII, SPACING } from '@/theme/tokens';
+
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+
+export function ConflictBadge({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
+  const styles = useStyles();
+  const { t } = useLocalizer();
+  return (
+    <View style={[styles.badge, style]}>
+      <Icon icon={TriangleAlert} size="sm" color="onPrimary" />
+      <AppText variant="smallStrong" color="onPrimary" isCompact>
+        {t('event.conflict')}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 3,
+    borderRadius: RADII.badge,
+    backgroundColor: colors.conflictBadge,
+  },
+}));

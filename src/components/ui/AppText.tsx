@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
+
+import { useLocalizer } from '@/hooks/useLocalizer';
+import { useTheme } from '@/hooks/useTheme';
+import { type ColorName, MAX_FONT_SCALES, type TextVariant, TYPOGRAPHY } from '@/theme/tokens';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  isCentered?: boolean;
+  /** For a cell that cannot grow: one line, which shrinks to fit, and a lower limit on the system's text size. */
+  isCompact?: boolean;
+}
+
+const COMPACT_PROPS: TextProps = {
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  maxFontSizeMultiplier: MAX_FONT_SCALES.compact,
+};
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  isCentered,
+  isCompact,
+  style,
+  ...textProps
+}: AppTextProps): ReactNode {
+  const { direction } = useLocalizer();
+  const { colors } = useTheme();
+
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALES.default}
+      {...(isCompact && COMPACT_PROPS)}
+      {...textProps}
+      style={[
+        styles[variant],
+        styles[direction],
+        isCentered ? styles.centered : styles.start,
+        { color: colors[color] },
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...TYPOGRAPHY,
+  rtl: { writingDirection: 'rtl' },
+  ltr: { writingDirection: 'ltr' },
+  // iOS aligns text to the start of the layout only when textAlign is 'left'; Android does so when it is unset.
+  start: Platform.OS === 'ios' ? { textAlign: 'left' } : {},
+  centered: { textAlign: 'center' },
+});

@@ -1,0 +1,57 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useLocalizer } from '@/hooks/useLocalizer';
+import { SPACING } from '@/theme/tokens';
+
+import { AppText } from './AppText';
+import { Field, type FieldProps, useFieldBoxStyle } from './Field';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+interface PickerFieldProps extends FieldProps {
+  icon: LucideIcon;
+  value: string | null;
+  /** Muted text after the value. */
+  detail?: string | null;
+  placeholder: string;
+  onPress(): void;
+}
+
+/** A field whose value is chosen on a sheet or another screen. */
+export function PickerField({
+  icon,
+  value,
+  detail,
+  placeholder,
+  onPress,
+  ...fieldProps
+}: PickerFieldProps): ReactNode {
+  const { formatList } = useLocalizer();
+  const boxStyle = useFieldBoxStyle(fieldProps);
+
+  return (
+    <Field {...fieldProps}>
+      <Touchable
+        aria-label={formatList([fieldProps.label, value ?? placeholder, detail])}
+        onPress={onPress}
+        style={boxStyle}
+      >
+        <Icon icon={icon} color="textMuted" />
+        <View style={styles.text}>
+          <AppText color={value === null ? 'textMuted' : 'text'}>{value ?? placeholder}</AppText>
+          {Boolean(detail) && (
+            <AppText variant="caption" color="textMuted">
+              {detail}
+            </AppText>
+          )}
+        </View>
+      </Touchable>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+});

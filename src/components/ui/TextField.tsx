@@ -1,0 +1,46 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { AppTextInput, type AppTextInputProps } from './AppTextInput';
+import { Field, type FieldProps, useFieldBoxStyle } from './Field';
+import { Icon } from './Icon';
+
+export interface TextFieldProps
+  extends FieldProps, Omit<AppTextInputProps, 'ref' | 'style' | 'onFocus' | 'onBlur'> {
+  icon?: LucideIcon;
+  /** Shown inside the box, after the input. */
+  trailing?: ReactNode;
+  inputStyle?: AppTextInputProps['style'];
+}
+
+export function TextField({
+  label,
+  error,
+  warning,
+  style,
+  ref,
+  icon,
+  trailing,
+  inputStyle,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  const [isFocused, setIsFocused] = useState(false);
+  const boxStyle = useFieldBoxStyle({ error, warning }, isFocused);
+
+  return (
+    <Field ref={ref} label={label} error={error} warning={warning} style={style}>
+      <View style={boxStyle}>
+        {icon && <Icon icon={icon} color="textMuted" />}
+        <AppTextInput
+          aria-label={label}
+          {...inputProps}
+          style={inputStyle}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+        />
+        {trailing}
+      </View>
+    </Field>
+  );
+}

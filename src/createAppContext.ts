@@ -1,0 +1,36 @@
+import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+import { createStore } from 'zustand/vanilla';
+
+import { createPreferencesStore } from '@/data/createPreferencesStore';
+import { createDatabase } from '@/data/Database';
+import { createEventRepository } from '@/data/EventRepository';
+import type { Services } from '@/services/Services';
+import type { AppContext } from '@/workflows/AppContext';
+import { createNotificationContext } from '@/workflows/notifications/NotificationContext';
+
+/** The defaults suit local data: it changes only through the app, and is available offline. */
+function createQueryClient({ logError }: Services): QueryClient {
+  return new QueryClient({
+    queryCache: new QueryCache({ onError: (error) => logError(error) }),
+    mutationCache: new MutationCache({ onError: (error) => logError(error) }),
+    defaultOptions: {
+      queries: { networkMode: 'always', staleTime: Infinity, gcTime: Infinity, retry: false },
+      mutations: { networkMode: 'always' },
+    },
+  });
+}
+
+/** Does no I/O; `loadStoredState` reads the stored data. */
+export function createAppContext(services: Services): AppContext {
+  const database = createDatabase(() => services.openDatabase());
+
+  return {
+    services,
+    queryClient: createQueryClient(services),
+    database,
+    eventRepository: createEventRepository(database),
+    preferencesStore: createPreferencesStore(services.keyValueStorage),
+    clockStore: createStore(() => ({ now: new Date() })),
+    ...createNotificationContext(),
+  };
+}

@@ -1,0 +1,87 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import {
+  type ControllerRenderProps,
+  useController,
+  useForm,
+  useFormContext,
+  type UseFormReturn,
+  useFormState,
+  useWatch,
+} from 'react-hook-form';
+
+import type { validation } from '@/i18n/en';
+import { getAllowedDateRange } from '@/lib/date/dateRange';
+import { getYear, type LocalDate } from '@/lib/date/localDate';
+import { createEventFormSchema, DEPENDENT_FIELDS } from '@/lib/event/createEventFormSchema';
+import {
+  type EventSchedule,
+  MAX_HOST_COUNT,
+  MAX_NAME_LENGTH,
+  MAX_NOTES_LENGTH,
+  MAX_URL_LENGTH,
+} from '@/lib/event/Event';
+import type { EventFormValues } from '@/lib/event/EventFormValues';
+import { MAX_REMINDER_COUNT } from '@/lib/reminder/Reminder';
+
+import { useToday } from './useClock';
+import { useLocalizer } from './useLocalizer';
+
+type ValidationKey = keyof typeof validation;
+
+/** `storedDate` is the date of the event that is being edited. */
+export function useEventForm(
+  defaultValues: EventFormValues,
+  storedDate: LocalDate | null = null,
+): UseFormReturn<EventFormValues> {
+  const today = useToday();
+  return useForm({
+    defaultValues,
+    resolver: yupResolver(createEventFormSchema(today, storedDate), undefined, { raw: true }),
+  });
+}
+
+function useValidationMessage(key: string | undefined): string | undefined {
+  const { t } = useLocalizer();
+  const { minDate, maxDate } = getAllowedDateRange(useToday());
+  if (!key) return undefined;
+
+  return t(`validation.${key as ValidationKey}`, {
+    minYear: getYear(minDate),
+    maxYear: getYear(maxDate),
+    maxNameLength: MAX_NAME_LENGTH,
+    maxHostCount: MAX_HOST_COUNT,
+    maxUrlLength: MAX_URL_LENGTH,
+    maxNotesLength: MAX_NOTES_LENGTH,
+    maxReminderCount: MAX_REMINDER_COUNT,
+  });
+}
+
+interface EventFormField<Name extends keyof EventFormValues> {
+  value: ControllerRenderProps<EventFormValues, Name>['value'];
+  setValue(value: EventFormValues[Name]): void;
+  /** The props for `Field`: the translated error, and the ref through which a refused save scrolls to it. */
+  fieldProps: { error: string | undefined; ref: ControllerRenderProps['ref'] };
+}
+
+/** Connects a component inside `EventForm` to one value. */
+export function useEventFormField<Name extends keyof EventFormValues>(name: Name): EventFormField<Name> {
+  const { trigger } = useFormContext<EventFormValues>();
+  const { isSubmitted } = useFormState<EventFormValues>({ name });
+  const { field, fieldState } = useController<EventFormValues, Name>({ name });
+  const { value, onChange, ref } = field;
+  const error = useValidationMessage(fieldState.error?.message);
+
+  const setValue = (nextValue: EventFormValues[Name]): void => {
+    onChange(nextValue);
+    const dependentFields = DEPENDENT_FIELDS[name];
+    if (isSubmitted && dependentFields) void trigger(dependentFields);
+  };
+
+  return { value, setValue, fieldProps: { error, ref } };
+}
+
+export function useEventFormSchedule(): EventSchedule {
+  const { control } = useFormContext<EventFormValues>();
+  const [date, startTime, endTime] = useWatch({ control, name: ['date', 'startTime', 'endTime'] });
+  return { date, startTime, endTime };
+}

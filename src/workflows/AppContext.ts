@@ -1,0 +1,20 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { PreferencesStore } from '@/data/createPreferencesStore';
+import type { Database } from '@/data/Database';
+import type { EventRepository } from '@/data/EventRepository';
+import type { Services } from '@/services/Services';
+
+import type { NotificationContext } from './notifications/NotificationContext';
+
+/** The state of one running app. The screens and the background task share it. */
+export interface AppContext extends NotificationContext {
+  services: Services;
+  queryClient: QueryClient;
+  database: Database;
+  eventRepository: EventRepository;
+  preferencesStore: PreferencesStore;
+  /** The time that the screens show. It advances every minute and on foreground. */
+  clockStore: StoreApi<{ now: Date }>;
+}

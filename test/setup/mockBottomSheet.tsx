@@ -1,0 +1,26 @@
+import { type ReactNode, type Ref, useImperativeHandle, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+
+interface BottomSheetModalProps {
+  ref: Ref<{ present(): void; dismiss(): void }>;
+  onDismiss(): void;
+  children: ReactNode;
+}
+
+/** Unlike the library's own mock, this renders its children only while it is presented. */
+export function BottomSheetModal({ ref, onDismiss, children }: BottomSheetModalProps) {
+  const [isPresented, setIsPresented] = useState(false);
+
+  useImperativeHandle(ref, () => ({
+    present: () => setIsPresented(true),
+    dismiss: () => {
+      setIsPresented(false);
+      onDismiss();
+    },
+  }));
+
+  return isPresented ? <View>{children}</View> : null;
+}
+
+export const BottomSheetModalProvider = View;
+export const BottomSheetScrollView = ScrollView;
