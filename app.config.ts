@@ -1,6 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = 'app.mawajeeb';
+const BRAND_COLOR = '#0F4552';
+const DARK_BACKGROUND_COLOR = '#0C1C20';
 
 const config: ExpoConfig = {
   name: 'Mawajeeb',
@@ -10,14 +12,39 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+  icon: './assets/icon.png',
+  locales: { ar: './assets/locales/ar.json', en: './assets/locales/en.json' },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    icon: { light: './assets/icon.png', dark: './assets/icon-dark.png', tinted: './assets/icon-tinted.png' },
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
+  },
   android: {
     package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: BRAND_COLOR,
+    },
     // Without this permission Android can deliver a reminder an hour late.
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
-  plugins: [['expo-router', { sitemap: false }], 'expo-notifications', 'expo-sqlite'],
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 180,
+        backgroundColor: BRAND_COLOR,
+        dark: { image: './assets/splash.png', backgroundColor: DARK_BACKGROUND_COLOR },
+      },
+    ],
+    'expo-sqlite',
+  ],
   experiments: { reactCompiler: true },
 };
 

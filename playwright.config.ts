@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
-import type { AppOptions } from './e2e/fixtures';
 import { findChromium } from './e2e/findChromium';
+import type { AppOptions } from './e2e/fixtures';
 
 const PREVIEW_PORT = Number(process.env.E2E_PORT ?? 8090);
 

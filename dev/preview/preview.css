@@ -14,6 +14,11 @@
   outline: none;
 }
 
+/* React Native paints siblings in order; a browser paints a static element under a positioned one. */
+.preview-phone :is(svg, input, textarea) {
+  position: relative;
+}
+
 .preview-controls {
   display: none;
 }

@@ -2,8 +2,8 @@ import { buildEvents } from '@test/factories/buildEvent';
 
 import { PREVIEW_STORAGE_KEYS } from '../../dev/preview/previewStorageKeys';
 import { test } from '../fixtures';
-import { captureScreen } from './captureScreen';
 import { buildLongEvent } from './buildLongEvent';
+import { captureScreen } from './captureScreen';
 
 test('empty home', async ({ app }) => {
   await app.launchApp();

@@ -5,7 +5,6 @@ import { useLocalizer } from '@/hooks/useLocalizer';
 import type { Event } from '@/lib/event/Event';
 import { getReminderKey } from '@/lib/reminder/Reminder';
 
-import { NotificationPermissionBanner, SchedulingErrorBanner } from '../reminder/notificationBanners';
 import { ReminderRow } from '../reminder/ReminderRow';
 import { ListRow } from '../ui/ListRow';
 import { Panel } from '../ui/Panel';
@@ -19,17 +18,13 @@ export function EventReminders({ event, onEdit }: EventRemindersProps): ReactNod
   const { t } = useLocalizer();
 
   return (
-    <>
-      <NotificationPermissionBanner />
-      <SchedulingErrorBanner />
-      <Panel>
-        {event.reminders.length === 0 && (
-          <ListRow icon={BellPlus} title={t('reminders.add')} onPress={onEdit} />
-        )}
-        {event.reminders.map((reminder) => (
-          <ReminderRow key={getReminderKey(reminder)} reminder={reminder} schedule={event} />
-        ))}
-      </Panel>
-    </>
+    <Panel>
+      {event.reminders.length === 0 && (
+        <ListRow icon={BellPlus} title={t('reminders.add')} onPress={onEdit} />
+      )}
+      {event.reminders.map((reminder) => (
+        <ReminderRow key={getReminderKey(reminder)} reminder={reminder} schedule={event} />
+      ))}
+    </Panel>
   );
 }

@@ -9,6 +9,10 @@ import { EventDetailHeader } from '@/components/eventDetail/EventDetailHeader';
 import { EventDetailPanel } from '@/components/eventDetail/EventDetailPanel';
 import { EventReminders } from '@/components/eventDetail/EventReminders';
 import { StatusBarBackground } from '@/components/eventDetail/StatusBarBackground';
+import {
+  NotificationPermissionBanner,
+  SchedulingErrorBanner,
+} from '@/components/reminder/notificationBanners';
 import { navigateBack } from '@/components/ui/navigateBack';
 import { ScreenContent } from '@/components/ui/Screen';
 import { useEvent } from '@/hooks/useEvents';
@@ -39,6 +43,8 @@ export default function EventDetailScreen(): ReactNode {
         onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
       >
         <EventDetailHeader event={event} onEdit={openEditor} />
+        <NotificationPermissionBanner />
+        <SchedulingErrorBanner />
         <ConflictPanel event={event} />
         <EventDetailPanel event={event} onEdit={openEditor} />
         <EventReminders event={event} onEdit={openEditor} />
