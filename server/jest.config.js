@@ -1,0 +1,9 @@
+module.exports = {
+  rootDir: '..',
+  testEnvironment: 'node',
+  testMatch: ['<rootDir>/server/**/*.test.ts', '<rootDir>/test/server/**/*.test.ts'],
+  // The first test of a file also creates and migrates its database.
+  testTimeout: 60_000,
+  // Each worker opens up to 20 connections, and PostgreSQL allows 100 by default.
+  maxWorkers: 2,
+};
