@@ -1,0 +1,52 @@
+import type { OccasionType } from '../../event/Event';
+import {
+  AMBIGUOUS_ENGAGEMENT_WORD,
+  OCCASION_PREFIX_WORDS,
+  OCCASION_SYNONYMS,
+  OCCASION_TITLE_WORDS,
+} from '../../event/occasionWords';
+import { createLexicon, createPhraseSet, NOUN_PREFIXES } from './Lexicon';
+
+function listTitleWords(type: OccasionType): string {
+  return [...Object.values(OCCASION_TITLE_WORDS[type]), ...OCCASION_SYNONYMS[type]].join(',');
+}
+
+/** An `unrelated` phrase contains an occasion word in another sense; it wins as the longer match. */
+export const OCCASION_PHRASES = createLexicon<OccasionType | 'unrelated'>(
+  {
+    wedding: `${listTitleWords('wedding')}, زواجي, زواجه, زواجها, زواجنا, زواجهما, زفافي, زفافه, زفافها, زفافنا,
+      زفافهما, زفافهم, عرسي, عرسه, عرسنا, إكليل, walima, waleema, walimah, valima, marriage of,
+      marriage ceremony, getting married, tying the knot, tie the knot`,
+    engagement: `${listTitleWords('engagement')}, ${AMBIGUOUS_ENGAGEMENT_WORD}, ملچة, ملجة, ملكتي, ملچتي, ملجتي,
+      ملكته, ملكتها, ملكتنا, خطوبتي, خطوبتنا, خطوبته, خطوبتها, خطوبتهما, خطبتي, عقد القران, يعقد قران,
+      سيعقد قران, حفل قران, عقد قراني, عقد قرانه, عقد قرانها, عقد قراننا, عقد قرانهما, عقد نكاح, عقد النكاح,
+      عقد زواج, كتب كتاب, كتب الكتاب, كتب كتابي, كتب كتابنا, جاهة, حفل شبكة, قراءة فاتحة, nikah, nikkah, milka,
+      milkah, melcha, katb kitab, katb el kitab, katb ketab, engaged`,
+    aqeeqah: `${listTitleWords('aqeeqah')}, عقيقته, عقيقتها, تميمته, تميمتها, تمايم, تمايمه, سمايته, سبوع, طلوعة,
+      aqiqa, aqeeqa, akika`,
+    graduation: `${listTitleWords('graduation')}, تخرجي, تخرجه, تخرجها, تخرجنا, تخرجهم, تخريج, grad party,
+      commencement`,
+    dinner: `${listTitleWords('dinner')}, عشا, عشاكم, عشاك, عشاكن, عشانا, عشاءكم, عشاؤكم, عزومة, عزيمتي,
+      عزيمتنا, تتعشون, تتعشى, تعشوا, تتعشوا, supper, banquet`,
+    other: `غداء, الغدا, غداكم, غداك, إفطار, فطور, فطوركم, ريوق, سحور, سحوركم, غبقة, غبقتنا, معايدة, تكريم, تقاعد,
+      افتتاح, تدشين, غمرة, حناء, حنة, ليلة حنا, ليلة الحنا, جلوة, قرقيعان, عيد ميلاد, لقاء, ملتقى, اجتماع, توديع,
+      وداع, أمسية, نزالة, lunch, brunch, breakfast, iftar, suhoor, ghabga, birthday, henna, mehndi, farewell,
+      retirement, anniversary, housewarming, baby shower, bridal shower, gathering, opening, bbq,
+      ذكرى زواج, wedding anniversary`,
+    unrelated: `صلاة العشاء, صلاة العشا, بعد العشاء, بعد العشا, عقب العشاء, عقب العشا, أذان العشاء, خطبة الجمعة,
+      قاعة الملكة, قصر الملكة, صالة الملكة, شارع الملكة, قاعة زفاف, قاعة الزفاف, wedding hall, banquet hall`,
+  },
+  [...NOUN_PREFIXES, 'عال', 'حفل'],
+);
+
+/** Words for an event of no particular type. */
+export const CELEBRATION_WORDS = createPhraseSet(
+  `${OCCASION_PREFIX_WORDS.join(',')}, ${listTitleWords('other')}, احتفال, حفلنا, سهرة, استقبال, party, ceremony,
+   celebration, celebrate, reception, invitation`,
+  NOUN_PREFIXES,
+);
+
+/** Returns true for an occasion in a person's life, as opposed to a meal or a gathering. */
+export function isFamilyOccasion(type: OccasionType | 'unrelated' | null): boolean {
+  return type === 'wedding' || type === 'engagement' || type === 'aqeeqah' || type === 'graduation';
+}
