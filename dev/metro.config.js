@@ -2,6 +2,11 @@ const path = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
 
+const { copyOcrAssets } = require('./preview/ocr/copyOcrAssets');
+
+// Both `expo start` and `expo export` load this file before they read the public directory.
+copyOcrAssets();
+
 const config = getDefaultConfig(__dirname);
 config.watchFolders.push(...['src', 'test'].map((directory) => path.join(__dirname, '..', directory)));
 // expo-sqlite runs as WebAssembly in the browser.
