@@ -36,15 +36,16 @@ export function skipWhile(start: number, step: 1 | -1, isSkipped: (index: number
 }
 
 export function skipSymbols(tokens: Token[], start: number, step: 1 | -1 = 1): number {
-  return skipWhile(start, step, (index) => getKind(tokens, index) === 'symbol');
+  return skipWhile(start, step, (index) => getKind(tokens, index) === 'symbol' && !isMasked(tokens, index));
 }
 
-/** Skips symbols and line breaks. */
+/** Skips symbols and line breaks, up to a masked token. */
 export function skipSeparators(tokens: Token[], start: number): number {
   return skipWhile(
     start,
     1,
-    (index) => tokens[index]?.kind === 'symbol' || tokens[index]?.kind === 'lineBreak',
+    (index) =>
+      (tokens[index]?.kind === 'symbol' && !isMasked(tokens, index)) || tokens[index]?.kind === 'lineBreak',
   );
 }
 
@@ -102,7 +103,13 @@ export function joinTokens(tokens: Token[], { start, end }: Span): string {
     .trim();
 }
 
-const MASK_TOKEN: Token = { kind: 'symbol', text: '', key: '\ufffc', hasLeadingSpace: false };
+/** Stands for a link, a date or a time that has been read. */
+export const MASK_CHARACTER = '\ufffc';
+const MASK_TOKEN: Token = { kind: 'symbol', text: '', key: MASK_CHARACTER, hasLeadingSpace: false };
+
+export function isMasked(tokens: Token[], index: number): boolean {
+  return getKey(tokens, index) === MASK_CHARACTER;
+}
 
 /** Returns a copy of `tokens` in which `spans` are unreadable and all indexes are unchanged. */
 export function maskSpans(tokens: Token[], spans: Span[]): Token[] {

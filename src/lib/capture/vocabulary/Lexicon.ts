@@ -18,6 +18,9 @@ interface Phrase<Value> {
 /** Phrases by the key of their first token, longest first. */
 export type Lexicon<Value> = Map<string, Phrase<Value>[]>;
 
+/** No invitation has more of one kind of phrase. The limit bounds the work that is done for each result. */
+const MAX_RESULT_COUNT = 40;
+
 export const CONJUNCTION_PREFIXES = ['و'];
 export const ARTICLE_PREFIXES = ['و', 'ال', 'وال'];
 /** The conjunction, prepositions and article that Arabic attaches to a noun. */
@@ -91,14 +94,14 @@ export function matchPhrase<Value>(
   return null;
 }
 
-/** Calls `read` at each index that no earlier result covers, and returns the results. */
+/** Calls `read` at each index that no earlier result covers, and returns the first results. */
 export function scanTokens<Result extends Span>(
   tokens: Token[],
   read: (index: number) => Result | null,
 ): Result[] {
   const results: Result[] = [];
   let index = 0;
-  while (index < tokens.length) {
+  while (index < tokens.length && results.length < MAX_RESULT_COUNT) {
     const result = read(index);
     if (result) results.push(result);
     index = Math.max(index + 1, result?.end ?? 0);
@@ -109,4 +112,13 @@ export function scanTokens<Result extends Span>(
 /** Returns the non-overlapping occurrences of the phrases of `lexicon`, in text order. */
 export function findPhrases<Value>(tokens: Token[], lexicon: Lexicon<Value>): Match<Value>[] {
   return scanTokens(tokens, (index) => matchPhrase(tokens, index, lexicon));
+}
+
+/** Combines `lexicons`, so that one lookup tells whether any of them matches. */
+export function mergeLexicons(lexicons: Lexicon<unknown>[]): Lexicon<unknown> {
+  const mergedLexicon: Lexicon<unknown> = new Map();
+  for (const [firstKey, phrases] of lexicons.flatMap((lexicon) => [...lexicon])) {
+    for (const phrase of phrases) addPhrase(mergedLexicon, firstKey, phrase);
+  }
+  return mergedLexicon;
 }

@@ -1,8 +1,8 @@
-import { LINK_PATTERN } from '../../src/lib/capture/vocabulary/linkPattern';
-import { MAX_URL_LENGTH } from '../../src/lib/event/Event';
-import { extractMapUrl } from '../../src/lib/event/extractMapUrl';
-import { normalizeText } from '../../src/lib/text/normalizeText';
-import { type Extraction, NO_VALUE } from './Extraction';
+import { LINK_PATTERN } from '../../../src/lib/capture/vocabulary/linkPattern';
+import { MAX_URL_LENGTH } from '../../../src/lib/event/Event';
+import { extractMapUrl } from '../../../src/lib/event/extractMapUrl';
+import { normalizeText } from '../../../src/lib/text/normalizeText';
+import { type Extraction, NO_VALUE } from '../Extraction';
 
 const MAP_SERVICE =
   /\bmaps?\b|waze\.com|g\.co\/kgs|g\.page|share\.google|openstreetmap|what3words|w3w\.co|makani/i;

@@ -1,0 +1,33 @@
+import { KINSHIP_WORDS } from '../../../src/lib/capture/vocabulary/invitationPhrases';
+import { matchPhrase, type Span } from '../../../src/lib/capture/vocabulary/Lexicon';
+import type { Token } from '../../../src/lib/capture/vocabulary/tokenizeText';
+import { getKey, skipSeparators } from '../tokens';
+import { HONORIFICS, NAME_LIST_FILLERS } from '../vocabulary/nameWords';
+import { type Name, readName } from './readName';
+
+interface NameList {
+  names: Name[];
+  /** True if the span holds nothing but names. */
+  isComplete: boolean;
+}
+
+/** Reads what can stand between two names: وعائلته, the "Mr" of "Mr & Mrs Khan", the أخيه of وأخيه سعد. */
+function readFiller(tokens: Token[], index: number): Span | null {
+  if (getKey(tokens, index) === 'the') return { start: index, end: index + 1 };
+  const kinship = getKey(tokens, index - 1) === 'و' ? matchPhrase(tokens, index, KINSHIP_WORDS) : null;
+  return matchPhrase(tokens, index, NAME_LIST_FILLERS) ?? matchPhrase(tokens, index, HONORIFICS) ?? kinship;
+}
+
+/** Reads names from the start of `span` up to the first word that is not part of one. */
+export function readNameList(tokens: Token[], span: Span): NameList {
+  const names: Name[] = [];
+  let index = skipSeparators(tokens, span.start);
+  while (index < span.end) {
+    const name = readName(tokens, index);
+    const item = name ?? readFiller(tokens, index);
+    if (!item) return { names, isComplete: false };
+    if (name) names.push(name);
+    index = skipSeparators(tokens, item.end);
+  }
+  return { names, isComplete: true };
+}

@@ -1,0 +1,45 @@
+import { INVITATION_VERBS } from '../../src/lib/capture/vocabulary/invitationPhrases';
+import type { Span } from '../../src/lib/capture/vocabulary/Lexicon';
+import { CELEBRATION_WORDS, OCCASION_PHRASES } from '../../src/lib/capture/vocabulary/occasionPhrases';
+import type { Token } from '../../src/lib/capture/vocabulary/tokenizeText';
+import { findLastPhrase, getKey, getLine, isLineStart } from './tokens';
+import { CORRECTION_PHRASES, UNRELATED_SCHEDULE_PHRASES } from './vocabulary/scheduleWords';
+
+const DEADLINE_PREPOSITIONS = ['قبل', 'اقصاه', 'by', 'before'];
+const TARGET_PREPOSITIONS = ['الي', 'ليوم', 'to'];
+
+/** Returns the words before `mention` on its line, or on the line above if that ends in "before". */
+function getIntroduction(tokens: Token[], mention: Span): Span {
+  const { start } = getLine(tokens, mention.start);
+  const isWrapped =
+    isLineStart(tokens, mention.start) && DEADLINE_PREPOSITIONS.includes(getKey(tokens, start - 2));
+  return isWrapped ? getLine(tokens, start - 2) : { start, end: mention.start };
+}
+
+function isUnrelated(tokens: Token[], mention: Span): boolean {
+  const introduction = getIntroduction(tokens, mention);
+  const phrase = findLastPhrase(tokens, introduction, UNRELATED_SCHEDULE_PHRASES);
+  if (!phrase) return false;
+  const remainder = { start: phrase.end, end: introduction.end };
+  return ![OCCASION_PHRASES, CELEBRATION_WORDS, INVITATION_VERBS].some((lexicon) =>
+    findLastPhrase<unknown>(tokens, remainder, lexicon),
+  );
+}
+
+/** Returns the index from which mentions are in force: that of "to" in "postponed from … to …". */
+function findCorrectionIndex(tokens: Token[], mentions: Span[]): number {
+  const lastStart = mentions.at(-1)?.start ?? 0;
+  const correction = findLastPhrase(tokens, { start: 0, end: lastStart }, CORRECTION_PHRASES);
+  if (!correction) return 0;
+  const offset = tokens
+    .slice(correction.end, lastStart)
+    .findIndex(({ key }) => TARGET_PREPOSITIONS.includes(key));
+  return correction.end + Math.max(0, offset);
+}
+
+/** Drops the dates or times that belong to a deadline or a birth, or that a later correction replaces. */
+export function selectEventMentions<Mention extends Span>(tokens: Token[], mentions: Mention[]): Mention[] {
+  const relatedMentions = mentions.filter((mention) => !isUnrelated(tokens, mention));
+  const correctionIndex = findCorrectionIndex(tokens, relatedMentions);
+  return relatedMentions.filter(({ start }) => start >= correctionIndex);
+}

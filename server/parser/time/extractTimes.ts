@@ -1,0 +1,80 @@
+import { INVITATION_VERBS } from '../../../src/lib/capture/vocabulary/invitationPhrases';
+import { findPhrases, type Span } from '../../../src/lib/capture/vocabulary/Lexicon';
+import type { Token } from '../../../src/lib/capture/vocabulary/tokenizeText';
+import type { LocalTime } from '../../../src/lib/date/localTime';
+import { type Extraction, NO_VALUE } from '../Extraction';
+import { findBest } from '../findBest';
+import { selectEventMentions } from '../selectEventMentions';
+import { findLastPhrase, getLine, isLineStart, isWholeLine } from '../tokens';
+import { DAY_PART_HINTS, TIME_LABELS } from '../vocabulary/scheduleWords';
+import { dropTimestamps } from './dropTimestamps';
+import type { TimeMention } from './findTimeMentions';
+import { formatMinute, isUnambiguous, resolveEndMinute, resolveStartMinute } from './resolveClock';
+
+interface LabelledTime extends TimeMention {
+  label: 'start' | 'programme' | 'end' | 'none';
+}
+
+interface Times {
+  startTime: Extraction<LocalTime | null>;
+  endTime: Extraction<LocalTime | null>;
+}
+
+interface TimeContext {
+  hasPrayerTime: boolean;
+  /** True if a meal is one item of the programme, rather than the event itself. */
+  isFamilyOccasion: boolean;
+}
+
+const LABEL_PRIORITIES = { start: 2, none: 1, programme: 0 };
+const MAX_HEADING_LENGTH = 3;
+
+/** Returns where the label of `mention` can be: before it, after it, or on a short line above. */
+function getLabelSpan(tokens: Token[], mention: Span, previousEnd: number): Span {
+  const line = getLine(tokens, mention.start);
+  if (!isLineStart(tokens, mention.start))
+    return { start: Math.max(line.start, previousEnd), end: mention.start };
+  if (!isWholeLine(tokens, mention)) return { start: mention.end, end: line.end };
+  const lineAbove = getLine(tokens, line.start - 1);
+  const isHeading = lineAbove.end - lineAbove.start <= MAX_HEADING_LENGTH && lineAbove.start >= previousEnd;
+  return isHeading ? lineAbove : { start: 0, end: 0 };
+}
+
+function labelTimes(tokens: Token[], mentions: TimeMention[]): LabelledTime[] {
+  return mentions.map((mention, index) => {
+    const span = getLabelSpan(tokens, mention, mentions[index - 1]?.end ?? 0);
+    const label = findLastPhrase(tokens, span, TIME_LABELS);
+    const isInSentence =
+      label !== null &&
+      (span.end - label.end > MAX_HEADING_LENGTH || findLastPhrase(tokens, span, INVITATION_VERBS) !== null);
+    return { ...mention, label: !label || (isInSentence && label.value !== 'start') ? 'none' : label.value };
+  });
+}
+
+function extractEndTime(times: LabelledTime[], start: LabelledTime, startMinute: number): LocalTime | null {
+  const endClock = times.find(({ label }) => label === 'end')?.clock ?? start.endClock;
+  const endMinute = endClock ? resolveEndMinute(endClock, startMinute) : startMinute;
+  return endMinute === startMinute ? null : formatMinute(endMinute);
+}
+
+/** The start is the reception, not the zaffa or the dinner. A bare hour is in the evening. */
+export function extractTimes(tokens: Token[], mentions: TimeMention[], context: TimeContext): Times {
+  const times = labelTimes(tokens, selectEventMentions(tokens, dropTimestamps(tokens, mentions)));
+  const start = findBest(times, ({ label }) => (label === 'end' ? -Infinity : LABEL_PRIORITIES[label]));
+  const isProgrammeItem = start?.label === 'programme' && context.isFamilyOccasion;
+  if (!start || (isProgrammeItem && context.hasPrayerTime)) {
+    return { startTime: { value: null, isUncertain: context.hasPrayerTime }, endTime: NO_VALUE };
+  }
+
+  const hint = findPhrases(tokens, DAY_PART_HINTS).at(0)?.value;
+  const startMinute = resolveStartMinute(start, hint ?? 'evening');
+  const isHalfDayKnown =
+    isUnambiguous(start.clock) ||
+    (start.endClock !== null && isUnambiguous(start.endClock)) ||
+    (hint !== undefined && start.clock.hour !== 12);
+  const endTime = extractEndTime(times, start, startMinute);
+  return {
+    startTime: { value: formatMinute(startMinute), isUncertain: !isHalfDayKnown || isProgrammeItem },
+    endTime: { value: endTime, isUncertain: endTime !== null && !isHalfDayKnown },
+  };
+}
