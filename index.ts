@@ -1,12 +1,7 @@
-import { registerRootComponent } from 'expo';
-import { preventAutoHideAsync } from 'expo-splash-screen';
-import { createElement } from 'react';
-
-import { AppRoot } from '@/AppRoot';
-import { createAppContext } from '@/createAppContext';
 import { createDeviceServices } from '@/services/device/createDeviceServices';
+import { startApp } from '@/startApp';
 
-const context = createAppContext(createDeviceServices());
+const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
+if (apiUrl === '') console.error('EXPO_PUBLIC_API_URL is not set; every API request will fail');
 
-void preventAutoHideAsync();
-registerRootComponent(() => createElement(AppRoot, { context }));
+startApp(createDeviceServices(apiUrl));

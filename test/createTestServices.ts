@@ -2,21 +2,50 @@ import { randomUUID } from 'node:crypto';
 
 import { createAppContext } from '@/createAppContext';
 import type { Services } from '@/services/Services';
+import type { IncomingShare } from '@/services/SharingService';
 import { loadStoredState } from '@/workflows/loadStoredState';
 
+import { createBufferedEmitter } from './fakes/createBufferedEmitter';
+import { createFakeApi } from './fakes/createFakeApi';
+import { createFakeImageStore } from './fakes/createFakeImageStore';
 import { createFakeKeyValueStorage } from './fakes/createFakeKeyValueStorage';
+import { createFakeNetworkStatus } from './fakes/createFakeNetworkStatus';
 import { createFakeNotificationService } from './fakes/createFakeNotificationService';
+import { createFakePhotoLibrary } from './fakes/createFakePhotoLibrary';
+import { createFakeTextRecognizer } from './fakes/createFakeTextRecognizer';
 import { openTestDatabase } from './openTestDatabase';
 
 /** Returns the services of one phone. A second context over the same services is that phone after a restart. */
 export async function createTestServices() {
   const connection = await openTestDatabase();
+  const network = createFakeNetworkStatus();
+  const shares = createBufferedEmitter<IncomingShare>();
+  const sharing = {
+    shareText: jest.fn(async () => {}),
+    subscribeToIncomingShares: shares.addListener,
+    emitShare: shares.emitValue,
+  };
 
   return {
+    config: {
+      version: '1.0.0',
+      storeUrl: 'https://store.example.com/mawajeeb',
+      contactEmail: 'help@example.com',
+    },
     openDatabase: jest.fn(async () => connection),
     keyValueStorage: createFakeKeyValueStorage(),
+    imageStore: createFakeImageStore(),
     notifications: createFakeNotificationService(),
-    systemSettings: { openAppSettings: jest.fn(async () => {}) },
+    photoLibrary: createFakePhotoLibrary(),
+    textRecognizer: createFakeTextRecognizer(),
+    sharing,
+    systemSettings: {
+      openAppSettings: jest.fn(async () => {}),
+      openExactAlarmSettings: jest.fn(async () => {}),
+      setAppearance: jest.fn(),
+    },
+    network,
+    apiTransport: createFakeApi(network),
     createUuid: (): string => randomUUID(),
     logError: jest.fn(),
   } satisfies Services;

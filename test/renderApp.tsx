@@ -18,10 +18,16 @@ export interface RenderAppOptions {
   preferences?: Partial<Preferences>;
   initialUrl?: string;
   now?: Date;
+  /** Default: true. */
+  skipOnboarding?: boolean;
 }
 
-async function storeInitialState(services: TestServices, { events, preferences }: RenderAppOptions) {
-  const { database, preferencesStore } = createAppContext(services);
+async function storeInitialState(
+  services: TestServices,
+  { events, preferences, skipOnboarding = true }: RenderAppOptions,
+) {
+  const { database, preferencesStore, installationStore } = createAppContext(services);
+  if (skipOnboarding) await installationStore.updateState({ isOnboarded: true });
   if (events) await database.runTransaction((connection) => upsertEvents(connection, events));
   if (preferences) await preferencesStore.updateState(preferences);
 }

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { Role } from 'react-native';
 
+import type { TestServices } from './createTestServices';
 import { emitAppStateChange } from './setup/mockAppState';
 
 /** An update can pass through a query, a render and a navigation in turn, and each needs its own pass. */
@@ -34,6 +35,11 @@ export function selectTab(name: string | RegExp) {
 
 export async function enterText(label: string | RegExp, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
+  await flushUpdates();
+}
+
+export async function setOnline({ network }: TestServices, isOnline: boolean) {
+  act(() => network.setOnline(isOnline));
   await flushUpdates();
 }
 

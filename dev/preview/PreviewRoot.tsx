@@ -4,8 +4,7 @@ import { useStore } from 'zustand';
 
 import { AppRoot } from '@/AppRoot';
 
-import { DataControls } from './controls/DataControls';
-import { NotificationControls } from './controls/NotificationControls';
+import { DevControls } from './controls/DevControls';
 import type { Preview } from './createPreview';
 
 export function PreviewRoot({ preview }: { preview: Preview }): ReactNode {
@@ -20,11 +19,7 @@ export function PreviewRoot({ preview }: { preview: Preview }): ReactNode {
           <AppRoot context={preview.context} />
         </View>
       </main>
-      <aside className="preview-controls" lang="en">
-        <h1>Dev controls</h1>
-        <DataControls preview={preview} />
-        <NotificationControls preview={preview} />
-      </aside>
+      <DevControls preview={preview} />
     </div>
   );
 }

@@ -1,42 +1,84 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createFakeNetworkStatus, type FakeNetworkStatus } from '@test/fakes/createFakeNetworkStatus';
 import {
   createFakeNotificationService,
   type FakeNotificationService,
 } from '@test/fakes/createFakeNotificationService';
+import type { FakePermissionStore } from '@test/fakes/createFakePermission';
+import { createFakePhotoLibrary, type FakePhotoLibrary } from '@test/fakes/createFakePhotoLibrary';
+import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 
+import { type ApiTransport, createHttpTransport } from '@/services/api/ApiTransport';
 import { openDeviceDatabase } from '@/services/device/openDeviceDatabase';
-import type { PermissionStatus } from '@/services/NotificationService';
+import type { PermissionStatus } from '@/services/PermissionStatus';
 import type { Services } from '@/services/Services';
 
+import { getDevApiUrl } from '../getDevApiUrl';
+import { createPreviewImageStore } from './createPreviewImageStore';
+import { createPreviewSharingService, type PreviewSharingService } from './createPreviewSharingService';
+import { createPreviewTextRecognizer } from './ocr/createPreviewTextRecognizer';
+import { pickImageUris } from './pickFiles';
 import { PREVIEW_STORAGE_KEYS } from './previewStorageKeys';
 
 export interface PreviewServices extends Services {
   notifications: FakeNotificationService;
+  photoLibrary: FakePhotoLibrary;
+  network: FakeNetworkStatus;
+  sharing: PreviewSharingService;
 }
 
 /** A phone remembers a permission across launches, so the preview keeps it in localStorage. */
-function createPreviewNotificationService(): FakeNotificationService {
-  const storageKey = PREVIEW_STORAGE_KEYS.notificationPermission;
-  const notifications = createFakeNotificationService(
-    (localStorage.getItem(storageKey) ?? 'undetermined') as PermissionStatus,
+function persistPermission(store: FakePermissionStore, storageKey: string): void {
+  store.setState({ permission: (localStorage.getItem(storageKey) ?? 'undetermined') as PermissionStatus });
+  store.subscribe(({ permission }) => localStorage.setItem(storageKey, permission));
+}
+
+/** The real transport to the dev server, which fails while the dev controls simulate being offline. */
+function createPreviewTransport(network: FakeNetworkStatus): ApiTransport {
+  const transport = createHttpTransport(
+    localStorage.getItem(PREVIEW_STORAGE_KEYS.apiUrl) ?? getDevApiUrl(location.hostname),
   );
-  notifications.store.subscribe(({ permission }) => localStorage.setItem(storageKey, permission));
-  return notifications;
+  return {
+    async sendRequest(request) {
+      if (!(await network.isOnline())) throw new TypeError('Simulated network failure');
+      return transport.sendRequest(request);
+    },
+  };
 }
 
 export function createPreviewServices(): PreviewServices {
+  const notifications = createFakeNotificationService();
+  const photoLibrary = { ...createFakePhotoLibrary(), pickImages: pickImageUris };
+  const network = createFakeNetworkStatus();
+  const apiTransport = createPreviewTransport(network);
+  persistPermission(notifications.store, PREVIEW_STORAGE_KEYS.notificationPermission);
+  persistPermission(photoLibrary.store, PREVIEW_STORAGE_KEYS.photoPermission);
+
   return {
+    config: {
+      version: Constants.expoConfig?.version ?? '',
+      storeUrl: 'https://example.com/mawajeeb',
+      contactEmail: 'help@example.com',
+    },
     openDatabase: () =>
       localStorage.getItem(PREVIEW_STORAGE_KEYS.databaseError) === null
         ? openDeviceDatabase()
         : Promise.reject(new Error('Simulated database failure')),
     keyValueStorage: AsyncStorage,
-    notifications: createPreviewNotificationService(),
+    imageStore: createPreviewImageStore(),
+    notifications,
+    photoLibrary,
+    textRecognizer: createPreviewTextRecognizer(),
+    sharing: createPreviewSharingService(),
     systemSettings: {
       openAppSettings: async () =>
         alert('A phone opens the system settings here. Use the dev controls instead.'),
+      openExactAlarmSettings: null,
+      setAppearance: () => {},
     },
+    network,
+    apiTransport,
     createUuid: randomUUID,
     logError: console.error,
   };

@@ -19,10 +19,6 @@
   position: relative;
 }
 
-.preview-controls {
-  display: none;
-}
-
 @media (min-width: 780px) {
   .preview {
     display: grid;
@@ -38,7 +34,6 @@
     box-shadow: 0 12px 40px rgb(15 69 82 / 20%);
   }
   .preview-controls {
-    display: block;
     max-width: 340px;
     overflow-y: auto;
     color: #13262c;

@@ -1,8 +1,11 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { AddEventProvider } from '@/components/capture/AddEventProvider';
+import { OnboardingGate } from '@/components/onboarding/OnboardingGate';
 import { NavigationProviders } from '@/components/shell/NavigationProviders';
 import { useAppLifecycle } from '@/hooks/useAppLifecycle';
+import { useSystemAppearance } from '@/hooks/useSystemAppearance';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
 
@@ -11,10 +14,15 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 export default function RootLayout(): ReactNode {
   useAppLifecycle();
+  useSystemAppearance();
 
   return (
     <NavigationProviders>
-      <Stack screenOptions={{ headerShown: false }} />
+      <OnboardingGate>
+        <AddEventProvider>
+          <Stack screenOptions={{ headerShown: false }} />
+        </AddEventProvider>
+      </OnboardingGate>
     </NavigationProviders>
   );
 }

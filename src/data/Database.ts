@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 
-import type { DatabaseConnection } from '@/services/DatabaseConnection';
+import type { DatabaseConnection, SqlValue } from '@/services/DatabaseConnection';
 
 import { migrateDatabase } from './migrations/migrateDatabase';
 
@@ -8,6 +8,8 @@ type DatabaseTask<Result> = (connection: DatabaseConnection) => Promise<Result>;
 
 /** Runs one task at a time: all tasks share a connection, so a concurrent one would join an open transaction. */
 export interface Database {
+  selectRows<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;
+  runStatement(sql: string, parameters: SqlValue[]): Promise<void>;
   runQuery<Result>(task: DatabaseTask<Result>): Promise<Result>;
   /** Rolls back if `task` rejects. */
   runTransaction<Result>(task: DatabaseTask<Result>): Promise<Result>;
@@ -42,5 +44,11 @@ export function createDatabase(openConnection: () => Promise<DatabaseConnection>
     });
   }
 
-  return { runQuery, runTransaction };
+  return {
+    selectRows: (sql, parameters = []) => runQuery((connection) => connection.getAllAsync(sql, parameters)),
+    runStatement: (sql, parameters) =>
+      runQuery(async (connection) => void (await connection.runAsync(sql, parameters))),
+    runQuery,
+    runTransaction,
+  };
 }

@@ -2,7 +2,7 @@ import { getNextTimestamp } from '@/lib/date/getNextTimestamp';
 import type { Event, EventChanges, NewEvent } from '@/lib/event/Event';
 
 import type { Database } from './Database';
-import { selectEvent, selectEvents, upsertEvents, upsertTombstones } from './eventStatements';
+import { insertNewEvent, selectEvent, selectEvents, upsertEvents, upsertTombstones } from './eventStatements';
 
 export interface EventRepository {
   listEvents(): Promise<Event[]>;
@@ -18,16 +18,7 @@ export function createEventRepository(database: Database): EventRepository {
     listEvents: () => database.runQuery(selectEvents),
 
     createEvent: (newEvent, now) =>
-      database.runTransaction(async (connection) => {
-        const event: Event = {
-          ...newEvent,
-          attendance: 'unknown',
-          createdAt: now.getTime(),
-          updatedAt: now.getTime(),
-        };
-        await upsertEvents(connection, [event]);
-        return event;
-      }),
+      database.runTransaction((connection) => insertNewEvent(connection, newEvent, now)),
 
     updateEvent: (id, changes, now) =>
       database.runTransaction(async (connection) => {

@@ -1,24 +1,30 @@
-import type { Event, Tombstone } from '@/lib/event/Event';
+import type { Event, NewEvent, Tombstone } from '@/lib/event/Event';
+import type { Reminder } from '@/lib/reminder/Reminder';
 import type { DatabaseConnection } from '@/services/DatabaseConnection';
 
-const EVENT_COLUMNS = [
-  'id',
-  'occasionType',
-  'subjectName',
-  'hosts',
-  'venueName',
-  'venueMapUrl',
-  'date',
-  'startTime',
-  'endTime',
-  'notes',
-  'source',
-  'sourceImageLocalId',
-  'rawText',
-  'attendance',
-  'createdAt',
-  'updatedAt',
-] satisfies (keyof Event)[];
+import { insertRows, type InsertTarget } from './insertRows';
+
+const EVENTS: InsertTarget<Event> = {
+  table: 'events',
+  // prettier-ignore
+  columns: [
+    'id', 'occasionType', 'subjectName', 'hosts', 'venueName', 'venueMapUrl', 'date', 'startTime', 'endTime',
+    'notes', 'source', 'sourceImageLocalId', 'rawText', 'attendance', 'createdAt', 'updatedAt',
+  ],
+  onConflict: 'REPLACE',
+};
+
+const REMINDERS: InsertTarget<Reminder & { eventId: string }> = {
+  table: 'reminders',
+  columns: ['eventId', 'dayOffset', 'time', 'enabled'],
+  onConflict: 'ABORT',
+};
+
+const TOMBSTONES: InsertTarget<Tombstone> = {
+  table: 'tombstones',
+  columns: ['id', 'deletedAt'],
+  onConflict: 'REPLACE',
+};
 
 /** `hosts` and `reminders` hold JSON. */
 type EventRow = Omit<Event, 'hosts' | 'reminders'> & { hosts: string; reminders: string };
@@ -32,19 +38,6 @@ const SELECT_EVENTS = `
     FROM reminders WHERE eventId = events.id
   ) AS reminders
   FROM events`;
-
-// Each write takes one JSON array, so that its cost in native calls does not depend on the row count.
-const REPLACE_EVENTS = `
-  INSERT OR REPLACE INTO events (${EVENT_COLUMNS.join(', ')})
-  SELECT ${EVENT_COLUMNS.map((column) => `value ->> '${column}'`).join(', ')} FROM json_each(?)`;
-
-const INSERT_REMINDERS = `
-  INSERT INTO reminders (eventId, dayOffset, time, enabled)
-  SELECT value ->> 'eventId', value ->> 'dayOffset', value ->> 'time', value ->> 'enabled' FROM json_each(?)`;
-
-const REPLACE_TOMBSTONES = `
-  INSERT OR REPLACE INTO tombstones (id, deletedAt)
-  SELECT value ->> 'id', value ->> 'deletedAt' FROM json_each(?)`;
 
 function toEvent(row: EventRow): Event {
   return { ...row, hosts: JSON.parse(row.hosts), reminders: JSON.parse(row.reminders) };
@@ -74,9 +67,24 @@ export async function upsertEvents(connection: DatabaseConnection, events: reado
   const reminders = events.flatMap((event) =>
     event.reminders.map((reminder) => ({ ...reminder, eventId: event.id })),
   );
-  await connection.runAsync(REPLACE_EVENTS, [JSON.stringify(events)]);
-  await connection.runAsync(INSERT_REMINDERS, [JSON.stringify(reminders)]);
+  await insertRows(connection, EVENTS, events);
+  await insertRows(connection, REMINDERS, reminders);
   await deleteRows(connection, 'tombstones', events);
+}
+
+export async function insertNewEvent(
+  connection: DatabaseConnection,
+  newEvent: NewEvent,
+  now: Date,
+): Promise<Event> {
+  const event: Event = {
+    ...newEvent,
+    attendance: 'unknown',
+    createdAt: now.getTime(),
+    updatedAt: now.getTime(),
+  };
+  await upsertEvents(connection, [event]);
+  return event;
 }
 
 /** Stores `tombstones`, replacing any event or tombstone that has the same id. */
@@ -84,6 +92,6 @@ export async function upsertTombstones(
   connection: DatabaseConnection,
   tombstones: readonly Tombstone[],
 ): Promise<void> {
-  await connection.runAsync(REPLACE_TOMBSTONES, [JSON.stringify(tombstones)]);
+  await insertRows(connection, TOMBSTONES, tombstones);
   await deleteRows(connection, 'events', tombstones);
 }

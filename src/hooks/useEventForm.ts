@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { createContext, use } from 'react';
 import {
   type ControllerRenderProps,
   useController,
@@ -10,8 +11,10 @@ import {
 } from 'react-hook-form';
 
 import type { validation } from '@/i18n/en';
+import type { ParsedField } from '@/lib/api/constants';
 import { getAllowedDateRange } from '@/lib/date/dateRange';
 import { getYear, type LocalDate } from '@/lib/date/localDate';
+import type { TitleFields } from '@/lib/event/buildEventTitle';
 import { createEventFormSchema, DEPENDENT_FIELDS } from '@/lib/event/createEventFormSchema';
 import {
   type EventSchedule,
@@ -20,13 +23,16 @@ import {
   MAX_NOTES_LENGTH,
   MAX_URL_LENGTH,
 } from '@/lib/event/Event';
-import type { EventFormValues } from '@/lib/event/EventFormValues';
+import { appendHost, type EventFormValues } from '@/lib/event/EventFormValues';
 import { MAX_REMINDER_COUNT } from '@/lib/reminder/Reminder';
 
 import { useToday } from './useClock';
 import { useLocalizer } from './useLocalizer';
 
 type ValidationKey = keyof typeof validation;
+
+/** The fields of the form below that the parser was not sure of. */
+export const UncertainFieldsContext = createContext<readonly ParsedField[] | undefined>(undefined);
 
 /** `storedDate` is the date of the event that is being edited. */
 export function useEventForm(
@@ -59,8 +65,10 @@ function useValidationMessage(key: string | undefined): string | undefined {
 interface EventFormField<Name extends keyof EventFormValues> {
   value: ControllerRenderProps<EventFormValues, Name>['value'];
   setValue(value: EventFormValues[Name]): void;
-  /** The props for `Field`: the translated error, and the ref through which a refused save scrolls to it. */
-  fieldProps: { error: string | undefined; ref: ControllerRenderProps['ref'] };
+  /** Marks an uncertain value as checked without changing it. */
+  confirmValue(): void;
+  /** The props for `Field`: its translated messages, and the ref through which a refused save scrolls to it. */
+  fieldProps: { error?: string; warning?: string; ref: ControllerRenderProps['ref'] };
 }
 
 /** Connects a component inside `EventForm` to one value. */
@@ -68,16 +76,34 @@ export function useEventFormField<Name extends keyof EventFormValues>(name: Name
   const { trigger } = useFormContext<EventFormValues>();
   const { isSubmitted } = useFormState<EventFormValues>({ name });
   const { field, fieldState } = useController<EventFormValues, Name>({ name });
-  const { value, onChange, ref } = field;
+  const { value, onChange, onBlur: markTouched, ref } = field;
+  const { t } = useLocalizer();
+  const uncertainField = use(UncertainFieldsContext)?.find((fieldName) => fieldName === name);
+  const warning =
+    uncertainField && !fieldState.isTouched ? t(`review.uncertain.${uncertainField}`) : undefined;
   const error = useValidationMessage(fieldState.error?.message);
 
   const setValue = (nextValue: EventFormValues[Name]): void => {
     onChange(nextValue);
+    markTouched();
     const dependentFields = DEPENDENT_FIELDS[name];
     if (isSubmitted && dependentFields) void trigger(dependentFields);
   };
 
-  return { value, setValue, fieldProps: { error, ref } };
+  const confirmValue = (): void => {
+    if (warning !== undefined) markTouched();
+  };
+
+  return { value, setValue, confirmValue, fieldProps: { error, warning, ref } };
+}
+
+export function useEventFormTitleFields(): TitleFields {
+  const { control } = useFormContext<EventFormValues>();
+  const [occasionType, subjectName, hosts, pendingHost] = useWatch({
+    control,
+    name: ['occasionType', 'subjectName', 'hosts', 'pendingHost'],
+  });
+  return { occasionType: occasionType ?? 'other', subjectName, hosts: appendHost(hosts, pendingHost) };
 }
 
 export function useEventFormSchedule(): EventSchedule {

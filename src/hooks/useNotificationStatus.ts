@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import type { PermissionStatus } from '@/services/NotificationService';
+import type { PermissionStatus } from '@/services/PermissionStatus';
 import { reconcileNotifications } from '@/workflows/notifications/reconcileNotifications';
 import { requestNotificationPermission } from '@/workflows/notifications/requestNotificationPermission';
 

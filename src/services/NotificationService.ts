@@ -1,5 +1,4 @@
-/** `undetermined` means that the system prompt can be shown; after `denied` only the system settings help. */
-export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
+import type { PermissionStatus } from './PermissionStatus';
 
 export interface NotificationContent {
   id: string;

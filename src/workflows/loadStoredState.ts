@@ -1,7 +1,17 @@
+import type { PersistedStore } from '@/data/createPersistedStore';
+
 import type { AppContext } from './AppContext';
+import { reloadCaptureJobs } from './capture/captureJobCache';
 import { loadEvents } from './events/eventCache';
+
+export function listPersistedStores(
+  context: AppContext,
+): Pick<PersistedStore<object>, 'loadState' | 'resetState'>[] {
+  return [context.preferencesStore, context.autoCaptureStore, context.installationStore];
+}
 
 /** Loads what the screens and the other workflows need. It is safe to call again, also after a failure. */
 export async function loadStoredState(context: AppContext): Promise<void> {
-  await Promise.all([context.preferencesStore.loadState(), loadEvents(context)]);
+  const storeLoads = listPersistedStores(context).map((store) => store.loadState());
+  await Promise.all([...storeLoads, loadEvents(context), reloadCaptureJobs(context)]);
 }

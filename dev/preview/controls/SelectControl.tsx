@@ -4,7 +4,7 @@ interface SelectControlProps<Value> {
   label: string;
   options: readonly Value[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 export function SelectControl<Value extends string>({

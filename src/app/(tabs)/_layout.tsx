@@ -7,6 +7,8 @@ export default function TabsLayout(): ReactNode {
   return (
     <Tabs tabBar={(tabBarProps) => <TabBar {...tabBarProps} />} screenOptions={{ headerShown: false }}>
       <Tabs.Screen name="index" />
+      <Tabs.Screen name="calendar" />
+      <Tabs.Screen name="settings" />
     </Tabs>
   );
 }

@@ -1,10 +1,14 @@
+import { router } from 'expo-router';
+import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useState } from 'react';
 
+import { DraftBanner } from '@/components/capture/DraftBanner';
 import { EmptyEventList } from '@/components/event/EmptyEventList';
 import { EventFilterTabs } from '@/components/event/EventFilterTabs';
 import { EventList } from '@/components/event/EventList';
 import { FeaturedEvents } from '@/components/event/FeaturedEvents';
 import { SchedulingErrorBanner } from '@/components/reminder/notificationBanners';
+import { IconButton } from '@/components/ui/IconButton';
 import { TabHeader, TabScreen, useTabBarClearance } from '@/components/ui/TabScreen';
 import { useToday } from '@/hooks/useClock';
 import { useConflictingEventIds, useEvents } from '@/hooks/useEvents';
@@ -22,8 +26,17 @@ export default function HomeScreen(): ReactNode {
 
   const header = (
     <>
-      <TabHeader title={t('home.title')} subtitle={formatDualDate(today)} />
+      <TabHeader
+        title={t('home.title')}
+        subtitle={formatDualDate(today)}
+        trailing={
+          events.length > 0 && (
+            <IconButton icon={Search} label={t('search.open')} onPress={() => router.navigate('/search')} />
+          )
+        }
+      />
       <SchedulingErrorBanner />
+      <DraftBanner />
       <FeaturedEvents events={events} conflictingIds={conflictingIds} />
       <EventFilterTabs eventsByFilter={eventsByFilter} value={filter} onChange={setFilter} />
     </>

@@ -10,6 +10,7 @@ import { SPACING } from '@/theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Icon, useChevrons } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
+import { Panel } from '../ui/Panel';
 import { Touchable } from '../ui/Touchable';
 import { MonthGrid, type MonthGridProps, WeekdayLabels } from './MonthGrid';
 import { MonthPicker } from './MonthPicker';
@@ -82,7 +83,16 @@ export function MonthCalendar({ onMonthChange, ...gridProps }: MonthCalendarProp
   );
 }
 
+export function MonthCalendarPanel(calendarProps: MonthCalendarProps): ReactNode {
+  return (
+    <Panel style={styles.panel}>
+      <MonthCalendar {...calendarProps} />
+    </Panel>
+  );
+}
+
 const styles = StyleSheet.create({
+  panel: { paddingHorizontal: SPACING.xs, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
   header: { flexDirection: 'row', alignItems: 'center', paddingStart: SPACING.sm, paddingBottom: SPACING.xs },
   titleButton: { flex: 1 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import History from 'lucide-react-native/icons/history';
@@ -28,6 +29,13 @@ export function EmptyEventList({ filter }: { filter: EventFilter }): ReactNode {
     >
       {(filter === 'all' || filter === 'upcoming') && (
         <Button label={t('event.add')} icon={Plus} onPress={addEvent} />
+      )}
+      {filter === 'all' && (
+        <Button
+          label={t('capture.howItWorks')}
+          variant="secondary"
+          onPress={() => router.navigate('/capture-guide')}
+        />
       )}
     </StatusView>
   );

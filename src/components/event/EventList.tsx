@@ -55,12 +55,14 @@ export function EventList({
     item.type === 'header' ? (
       <MonthLabel date={item.date} isPast={item.isPast} />
     ) : (
-      <EventRow
-        event={item.event}
-        hasConflict={conflictingIds.has(item.event.id)}
-        isFirst={item.isFirst}
-        isLast={item.isLast}
-      />
+      <View style={styles.section}>
+        <EventRow
+          event={item.event}
+          hasConflict={conflictingIds.has(item.event.id)}
+          isFirst={item.isFirst}
+          isLast={item.isLast}
+        />
+      </View>
     );
 
   return (

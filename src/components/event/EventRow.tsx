@@ -71,7 +71,6 @@ export function EventRow({ event, hasConflict, isFirst, isLast }: EventRowProps)
 
 const useStyles = createThemedStyles(({ colors }) => ({
   panel: {
-    marginHorizontal: SPACING.lg,
     borderWidth: 1,
     borderTopWidth: 0,
     borderColor: colors.border,

@@ -1,6 +1,10 @@
-import { router } from 'expo-router';
+import { createContext, use } from 'react';
 
-/** Returns the action of every add button. */
+export const AddEventContext = createContext<(() => void) | null>(null);
+
+/** Returns the function that opens the add sheet. */
 export function useAddEvent(): () => void {
-  return () => router.navigate('/event/new');
+  const openAddSheet = use(AddEventContext);
+  if (!openAddSheet) throw new Error('useAddEvent was called outside AddEventProvider');
+  return openAddSheet;
 }

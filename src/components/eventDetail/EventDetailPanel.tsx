@@ -13,6 +13,7 @@ import { AppText } from '../ui/AppText';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { Panel } from '../ui/Panel';
+import { SourceImageRow, SourceTextRow } from './sourceRows';
 import { VenueSection } from './VenueSection';
 
 interface EventDetailPanelProps {
@@ -22,7 +23,7 @@ interface EventDetailPanelProps {
 
 export function EventDetailPanel({ event, onEdit }: EventDetailPanelProps): ReactNode {
   const { t, formatList } = useLocalizer();
-  const { date, hosts, notes } = event;
+  const { date, hosts, notes, rawText, sourceImageLocalId } = event;
 
   return (
     <Panel>
@@ -42,6 +43,8 @@ export function EventDetailPanel({ event, onEdit }: EventDetailPanelProps): Reac
           subtitle={t(hosts.length === 1 ? 'detail.host' : 'detail.hosts')}
         />
       )}
+      {sourceImageLocalId !== null && <SourceImageRow imageId={sourceImageLocalId} />}
+      {rawText !== '' && <SourceTextRow text={rawText} />}
       {notes !== '' && (
         <View style={styles.notes}>
           <IconTile icon={StickyNote} />

@@ -1,11 +1,12 @@
 import { type ReactNode, useState } from 'react';
 import { FormProvider, type UseFormReturn, useFormState } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import type { EventDetails } from '@/lib/event/Event';
 import { type EventFormValues, toEventDetails } from '@/lib/event/EventFormValues';
+import { SPACING } from '@/theme/tokens';
 
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -26,13 +27,30 @@ interface EventFormProps {
   /** The result of `useEventForm`. */
   form: UseFormReturn<EventFormValues>;
   eventId?: string;
+  /** Replaces the title preview, the occasion and the subject name with another layout of them. */
+  firstFields?: ReactNode;
+  headerAction?: ReactNode;
+  footerAction?: ReactNode;
+  /** True once the user has chosen to discard the values, so that leaving does not ask again. */
+  isDiscarding?: boolean;
   /** Stores `details` and leaves the screen. If it rejects, the form stays and shows the failure. */
   onSave(details: EventDetails): Promise<void>;
 }
 
-export function EventForm({ title, form, eventId, onSave }: EventFormProps): ReactNode {
+export function EventForm({
+  title,
+  form,
+  eventId,
+  firstFields,
+  headerAction,
+  footerAction,
+  isDiscarding,
+  onSave,
+}: EventFormProps): ReactNode {
   const { t } = useLocalizer();
-  const { isDirty } = useFormState({ control: form.control });
+  const { isDirty, touchedFields } = useFormState({ control: form.control });
+  // A parse result also makes the form dirty, but it is stored with the draft.
+  const hasUserChanges = isDirty && Object.keys(touchedFields).length > 0;
   // The status stays 'saving' after a success, so that a tap during the transition cannot save again.
   const [status, setStatus] = useState<'editing' | 'saving' | 'failed'>('editing');
 
@@ -49,16 +67,28 @@ export function EventForm({ title, form, eventId, onSave }: EventFormProps): Rea
   const footer = (
     <>
       {status === 'failed' && <Banner tone="danger" message={t('errors.saveFailed')} />}
-      <Button label={t('common.save')} isBusy={status === 'saving'} onPress={handleSave} />
+      <View style={styles.actions}>
+        <Button
+          label={t('common.save')}
+          isBusy={status === 'saving'}
+          onPress={handleSave}
+          style={styles.saveButton}
+        />
+        {footerAction}
+      </View>
     </>
   );
 
   return (
     <FormProvider {...form}>
-      <FormScreen title={title} footer={footer}>
-        <TitlePreview />
-        <OccasionField />
-        <SubjectNameField />
+      <FormScreen title={title} trailing={headerAction} footer={footer}>
+        {firstFields ?? (
+          <>
+            <TitlePreview />
+            <OccasionField />
+            <SubjectNameField />
+          </>
+        )}
         <HostsField />
         <ScheduleFields eventId={eventId} />
         <RemindersField />
@@ -67,7 +97,12 @@ export function EventForm({ title, form, eventId, onSave }: EventFormProps): Rea
         <TimeField name="endTime" />
         <NotesField />
       </FormScreen>
-      <LeaveGuard isActive={isDirty && status !== 'saving'} />
+      <LeaveGuard isActive={hasUserChanges && status !== 'saving' && !isDiscarding} />
     </FormProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', gap: SPACING.sm },
+  saveButton: { flex: 1 },
+});

@@ -14,7 +14,7 @@ import { Tag } from '../ui/Tag';
 
 export function HostsField(): ReactNode {
   const { t } = useLocalizer();
-  const { value: hosts, setValue: setHosts, fieldProps } = useEventFormField('hosts');
+  const { value: hosts, setValue: setHosts, confirmValue, fieldProps } = useEventFormField('hosts');
   const { value: pendingHost, setValue: setPendingHost } = useEventFormField('pendingHost');
   const [isFocused, setIsFocused] = useState(false);
   const boxStyle = useFieldBoxStyle(fieldProps, isFocused);
@@ -22,6 +22,11 @@ export function HostsField(): ReactNode {
   const confirmHost = (): void => {
     setHosts(appendHost(hosts, pendingHost));
     setPendingHost('');
+  };
+
+  const handleBlur = (): void => {
+    setIsFocused(false);
+    confirmValue();
   };
 
   return (
@@ -48,7 +53,7 @@ export function HostsField(): ReactNode {
             onChangeText={setPendingHost}
             onSubmitEditing={confirmHost}
             onFocus={() => setIsFocused(true)}
-            onBlur={() => setIsFocused(false)}
+            onBlur={handleBlur}
           />
           {pendingHost !== '' && (
             <IconButton icon={Plus} label={t('form.confirmHost')} variant="plain" onPress={confirmHost} />

@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { useEventFormSchedule } from '@/hooks/useEventForm';
+import { useEventFormSchedule, useEventFormTitleFields } from '@/hooks/useEventForm';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useTheme } from '@/hooks/useTheme';
 import { buildEventTitle } from '@/lib/event/buildEventTitle';
-import { appendHost, type EventFormValues } from '@/lib/event/EventFormValues';
 import { MAX_FONT_SCALES, RADII, SPACING } from '@/theme/tokens';
 
 import { OCCASION_ICONS } from '../event/occasionIcons';
@@ -17,13 +15,9 @@ import { StarPattern } from '../ui/StarPattern';
 export function TitlePreview(): ReactNode {
   const { t, locale, formatDate, formatList, formatTime } = useLocalizer();
   const { colors, occasionColors } = useTheme();
-  const { control } = useFormContext<EventFormValues>();
-  const [selectedType, subjectName, hosts, pendingHost] = useWatch({
-    control,
-    name: ['occasionType', 'subjectName', 'hosts', 'pendingHost'],
-  });
+  const titleFields = useEventFormTitleFields();
   const { date, startTime } = useEventFormSchedule();
-  const occasionType = selectedType ?? 'other';
+  const { occasionType } = titleFields;
 
   return (
     <View style={[styles.preview, { backgroundColor: occasionColors[occasionType].card }]}>
@@ -36,7 +30,7 @@ export function TitlePreview(): ReactNode {
           numberOfLines={1}
           maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
         >
-          {buildEventTitle({ occasionType, subjectName, hosts: appendHost(hosts, pendingHost) }, locale)}
+          {buildEventTitle(titleFields, locale)}
         </AppText>
         <AppText variant="caption" color="cardTextMuted">
           {formatList([

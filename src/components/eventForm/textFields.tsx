@@ -13,8 +13,16 @@ interface FormTextFieldProps extends TextFieldProps {
 }
 
 export function FormTextField({ name, ...textFieldProps }: FormTextFieldProps): ReactNode {
-  const { value, setValue, fieldProps } = useEventFormField(name);
-  return <TextField {...fieldProps} {...textFieldProps} value={value} onChangeText={setValue} />;
+  const { value, setValue, confirmValue, fieldProps } = useEventFormField(name);
+  return (
+    <TextField
+      {...fieldProps}
+      {...textFieldProps}
+      value={value}
+      onChangeText={setValue}
+      onBlur={confirmValue}
+    />
+  );
 }
 
 export function SubjectNameField(): ReactNode {

@@ -107,7 +107,7 @@ export function ReminderEditor({
       {hasDuplicates && <InlineMessage message={t('validation.duplicateReminder')} />}
       <Button
         label={t('reminders.add')}
-        detail={t('reminders.usage', { used: reminders.length, max: MAX_REMINDER_COUNT })}
+        detail={t('common.progress', { current: reminders.length, total: MAX_REMINDER_COUNT })}
         icon={Plus}
         variant="secondary"
         isDisabled={reminders.length >= MAX_REMINDER_COUNT}

@@ -10,40 +10,51 @@ import { useChevrons } from './Icon';
 import { IconButton } from './IconButton';
 import { navigateBack } from './navigateBack';
 
-export interface ScreenHeaderProps {
-  title: string;
+interface ExitProps {
   /** An editor shows `close`; any other screen shows `back`. */
   exitIcon?: 'back' | 'close';
   onExit?(): void;
-  trailing?: ReactNode;
 }
 
-export function ScreenHeader({
-  title,
+/** The button that leaves the screen, followed by `children`. */
+export function HeaderBar({
   exitIcon = 'back',
   onExit = navigateBack,
-  trailing,
-}: ScreenHeaderProps): ReactNode {
+  children,
+}: ExitProps & { children: ReactNode }): ReactNode {
   const { t } = useLocalizer();
   const chevrons = useChevrons();
 
   return (
-    <View style={styles.header}>
+    <View style={styles.bar}>
       <IconButton
         icon={exitIcon === 'close' ? X : chevrons.back}
         label={t(`common.${exitIcon}`)}
         onPress={onExit}
       />
-      <AppText variant="heading" role="heading" isCompact style={styles.title}>
-        {title}
-      </AppText>
-      {trailing}
+      {children}
     </View>
   );
 }
 
+export interface ScreenHeaderProps extends ExitProps {
+  title: string;
+  trailing?: ReactNode;
+}
+
+export function ScreenHeader({ title, trailing, ...exitProps }: ScreenHeaderProps): ReactNode {
+  return (
+    <HeaderBar {...exitProps}>
+      <AppText variant="heading" role="heading" isCompact style={styles.title}>
+        {title}
+      </AppText>
+      {trailing}
+    </HeaderBar>
+  );
+}
+
 const styles = StyleSheet.create({
-  header: {
+  bar: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '@/hooks/useTheme';
 import { SPACING } from '@/theme/tokens';
 
 import { AppText } from './AppText';
-import { Screen } from './Screen';
+import { Screen, ScreenContent } from './Screen';
 import { StarPattern } from './StarPattern';
 
 export const TAB_BAR_HEIGHT = 62;
@@ -29,6 +29,12 @@ export function TabScreen({ children }: { children: ReactNode }): ReactNode {
       {children}
     </Screen>
   );
+}
+
+/** The scrolling body of a tab. */
+export function TabContent(scrollViewProps: ScrollViewProps): ReactNode {
+  const paddingBottom = useTabBarClearance();
+  return <ScreenContent {...scrollViewProps} contentContainerStyle={{ paddingBottom }} />;
 }
 
 interface TabHeaderProps {

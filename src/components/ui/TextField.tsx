@@ -12,6 +12,7 @@ export interface TextFieldProps
   /** Shown inside the box, after the input. */
   trailing?: ReactNode;
   inputStyle?: AppTextInputProps['style'];
+  onBlur?(): void;
 }
 
 export function TextField({
@@ -23,10 +24,16 @@ export function TextField({
   icon,
   trailing,
   inputStyle,
+  onBlur,
   ...inputProps
 }: TextFieldProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
   const boxStyle = useFieldBoxStyle({ error, warning }, isFocused);
+
+  const handleBlur = (): void => {
+    setIsFocused(false);
+    onBlur?.();
+  };
 
   return (
     <Field ref={ref} label={label} error={error} warning={warning} style={style}>
@@ -37,7 +44,7 @@ export function TextField({
           {...inputProps}
           style={inputStyle}
           onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
+          onBlur={handleBlur}
         />
         {trailing}
       </View>

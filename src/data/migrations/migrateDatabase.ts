@@ -1,9 +1,10 @@
 import type { DatabaseConnection } from '@/services/DatabaseConnection';
 
+import { createCaptureTable } from './createCaptureTable';
 import { createEventTables } from './createEventTables';
 
 /** The entry at index n upgrades `user_version` n to n + 1. Append only: a released entry never changes. */
-export const MIGRATIONS: readonly string[] = [createEventTables];
+export const MIGRATIONS: readonly string[] = [createEventTables, createCaptureTable];
 
 export async function migrateDatabase(
   connection: DatabaseConnection,

@@ -31,7 +31,10 @@ export const home = {
   filter: { upcoming: 'القادمة', past: 'السابقة', undated: 'بلا تاريخ', all: 'الكل' },
   pastMonth: '{{month}}، السابقة',
   empty: {
-    all: { title: 'لا توجد دعوات بعد', message: 'أضف أول دعوة، ونذكّرك بها في وقتها.' },
+    all: {
+      title: 'لا توجد دعوات بعد',
+      message: 'أضف أول دعوة من صورة أو رسالة، أو اكتبها بنفسك، ونذكّرك بها في وقتها.',
+    },
     upcoming: { title: 'لا دعوات قادمة', message: 'حين تصلك دعوة جديدة أضفها، ونذكّرك بها في وقتها.' },
     past: { title: 'لا دعوات سابقة', message: 'تنتقل الدعوة إلى هنا بعد أن يمضي يومها.' },
     undated: { title: 'كل دعواتك لها تاريخ', message: 'الدعوة التي لم يتحدد موعدها تنتظرك هنا.' },
@@ -57,4 +60,24 @@ export const detail = {
     confirm: 'احذف الدعوة',
   },
   notFound: { title: 'لم نجد هذه الدعوة', message: 'ربما حُذفت من هذا الجوال أو من جوالك الآخر.' },
+};
+
+export const calendar = {
+  monthCount_zero: 'لا دعوات هذا الشهر',
+  monthCount_one: 'دعوة واحدة هذا الشهر',
+  monthCount_two: 'دعوتان هذا الشهر',
+  monthCount_few: '{{count, digits}} دعوات هذا الشهر',
+  monthCount_many: '{{count, digits}} دعوة هذا الشهر',
+  monthCount_other: '{{count, digits}} دعوة هذا الشهر',
+  noEvents: 'لا توجد مناسبات',
+  addOnDate: 'أضف دعوة في هذا اليوم',
+};
+
+export const search = {
+  label: 'ابحث في دعواتك',
+  open: 'بحث',
+  placeholder: 'اسم، مكان، ملاحظة…',
+  clear: 'امسح البحث',
+  prompt: { title: 'عمّ تبحث؟', message: 'اكتب اسم صاحب المناسبة أو الداعي أو المكان، أو كلمة من ملاحظاتك.' },
+  noResults: { title: 'لا نتائج', message: 'جرّب كلمات أقل، أو جزءًا من الاسم.' },
 };

@@ -2,6 +2,7 @@ export const form = {
   newTitle: 'دعوة جديدة',
   editTitle: 'تعديل الدعوة',
   occasion: 'المناسبة',
+  occasionPlaceholder: 'اختر المناسبة',
   subjectName: {
     wedding: 'اسم العريس أو العروس',
     engagement: 'اسم الخاطب أو المخطوبة',

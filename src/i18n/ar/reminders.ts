@@ -29,7 +29,6 @@ export const reminders = {
     pending: '{{date}}',
   },
   add: 'أضف تذكيرًا',
-  usage: '{{used, digits}} من {{max, digits}}',
   confirmTime: 'اعتمد الوقت',
   remove: 'احذف التذكير: {{reminder}}',
   fallback: 'فات وقت كل التذكيرات.',
@@ -39,6 +38,7 @@ export const reminders = {
 export const notifications = {
   channelName: 'تذكيرات الدعوات',
   overflow: { title: 'عندك دعوات أخرى قادمة', body: 'افتح مواجيب لتستمر التذكيرات.' },
+  captured: 'حفظنا الدعوة، اضغط لمراجعتها',
   undetermined: 'اسمح بالإشعارات لتصلك التذكيرات.',
   allow: 'اسمح بالإشعارات',
   denied: 'الإشعارات متوقفة، فلن تصلك التذكيرات.',

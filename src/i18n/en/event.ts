@@ -30,7 +30,7 @@ export const home = {
   empty: {
     all: {
       title: 'No invitations yet',
-      message: 'Add your first invitation and we will remind you in time.',
+      message: 'Add your first one from a photo or a message, or type it yourself.',
     },
     upcoming: {
       title: 'Nothing coming up',
@@ -66,4 +66,21 @@ export const detail = {
     title: 'Invitation not found',
     message: 'It may have been deleted on this phone or on your other one.',
   },
+};
+
+export const calendar = {
+  monthCount_zero: 'No invitations this month',
+  monthCount_one: '{{count, digits}} invitation this month',
+  monthCount_other: '{{count, digits}} invitations this month',
+  noEvents: 'No events',
+  addOnDate: 'Add an invitation on this day',
+};
+
+export const search = {
+  label: 'Search your invitations',
+  open: 'Search',
+  placeholder: 'Name, venue, note…',
+  clear: 'Clear search',
+  prompt: { title: 'Find an invitation', message: 'Type a name, a host, a venue or a word from your notes.' },
+  noResults: { title: 'No results', message: 'Try fewer words, or part of the name.' },
 };

@@ -2,6 +2,7 @@ export const form = {
   newTitle: 'New invitation',
   editTitle: 'Edit invitation',
   occasion: 'Occasion',
+  occasionPlaceholder: 'Choose',
   subjectName: {
     wedding: 'Groom’s or bride’s name',
     engagement: 'Fiancé’s or fiancée’s name',

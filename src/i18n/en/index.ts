@@ -1,5 +1,8 @@
 export { common, errors } from './common';
 export { date } from './date';
-export { detail, event, home } from './event';
+export { calendar, detail, event, home, search } from './event';
 export { form, validation } from './form';
 export { notifications, reminders } from './reminders';
+export { onboarding } from './onboarding';
+export { privacy, settings } from './settings';
+export { capture, captureGuide, paste, review } from './capture';

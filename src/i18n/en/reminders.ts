@@ -20,7 +20,6 @@ export const reminders = {
     pending: '{{date}}',
   },
   add: 'Add reminder',
-  usage: '{{used, digits}} of {{max, digits}}',
   confirmTime: 'Set time',
   remove: 'Remove reminder: {{reminder}}',
   fallback: 'All reminder times have passed.',
@@ -30,6 +29,7 @@ export const reminders = {
 export const notifications = {
   channelName: 'Invitation reminders',
   overflow: { title: 'More invitations are coming up', body: 'Open Mawajeeb to keep your reminders going.' },
+  captured: 'Invitation saved — tap to check',
   undetermined: 'Allow notifications to get your reminders.',
   allow: 'Allow notifications',
   denied: 'Notifications are off, so reminders will not reach you.',

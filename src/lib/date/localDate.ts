@@ -2,7 +2,7 @@
 export type LocalDate = string;
 
 export const DAYS_PER_WEEK = 7;
-const MILLISECONDS_PER_DAY = 86_400_000;
+export const MILLISECONDS_PER_DAY = 86_400_000;
 
 function formatUtcDate(timestamp: number): LocalDate {
   return new Date(timestamp).toISOString().slice(0, 10);
@@ -20,6 +20,11 @@ export function toLocalDate(instant: Date): LocalDate {
 
 export function getYear(date: LocalDate): number {
   return Number(date.slice(0, 4));
+}
+
+/** Returns the `YYYY-MM` prefix of `date`. */
+export function toYearMonth(date: LocalDate): string {
+  return date.slice(0, 7);
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {

@@ -17,6 +17,9 @@ export const MAX_URL_LENGTH = 2000;
 export const MAX_NOTES_LENGTH = 5000;
 export const MAX_RAW_TEXT_LENGTH = 20_000;
 
+/** An image id is a plain file name, so one from a link or a backup file cannot refer to another directory. */
+export const IMAGE_ID_PATTERN = /^[\w-]+\.\w+$/;
+
 export interface EventSchedule {
   date: LocalDate | null;
   startTime: LocalTime | null;

@@ -1,5 +1,5 @@
 import { groupBy } from '../collection/groupBy';
-import type { LocalDate } from '../date/localDate';
+import { type LocalDate, toYearMonth } from '../date/localDate';
 import type { Event } from './Event';
 
 export type EventListItem =
@@ -9,7 +9,7 @@ export type EventListItem =
 /** Flattens `events` into month headers and rows. The current month has a separate section for past dates. */
 export function buildEventListItems(events: readonly Event[], today: LocalDate): EventListItem[] {
   const isPast = ({ date }: Event): boolean => date !== null && date < today;
-  const sections = groupBy(events, (event) => `${event.date?.slice(0, 7)}:${isPast(event)}`);
+  const sections = groupBy(events, (event) => `${event.date && toYearMonth(event.date)}:${isPast(event)}`);
 
   return [...sections].flatMap(([key, sectionEvents]): EventListItem[] => [
     { type: 'header', key, date: sectionEvents[0].date, isPast: isPast(sectionEvents[0]) },

@@ -1,22 +1,10 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import type {
-  NotificationContent,
-  NotificationService,
-  PermissionStatus,
-  ScheduledNotification,
-} from '../NotificationService';
+import type { NotificationContent, NotificationService, ScheduledNotification } from '../NotificationService';
+import { toPermissionStatus } from './toPermissionStatus';
 
 const CHANNEL_ID = 'reminders';
-
-function toPermissionStatus({
-  granted,
-  canAskAgain,
-}: Notifications.NotificationPermissionsStatus): PermissionStatus {
-  if (granted) return 'granted';
-  return canAskAgain ? 'undetermined' : 'denied';
-}
 
 /** The platforms report a trigger in different shapes, so `fireAt` is also stored in `data`. */
 function toContentInput(

@@ -1,6 +1,7 @@
 import type { Event, EventChanges, EventDetails, NewEvent } from '@/lib/event/Event';
 
 import type { AppContext } from '../AppContext';
+import { deleteOrphanImages } from '../capture/captureImages';
 import { propagateChange } from '../propagateChange';
 import { replaceCachedEvent } from './eventCache';
 
@@ -33,4 +34,5 @@ export async function updateEvent(
 export async function deleteEvent(context: AppContext, id: string): Promise<void> {
   await context.eventRepository.deleteEvent(id, new Date());
   await publishEventChange(context, id, null);
+  await deleteOrphanImages(context);
 }

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { PermissionStatus } from '@/services/NotificationService';
+import type { PermissionStatus } from '@/services/PermissionStatus';
 
 export interface NotificationStatus {
   /** Null until the first reconciliation has read it. */

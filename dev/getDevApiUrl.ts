@@ -1,0 +1,5 @@
+const DEV_API_PORT = 3000;
+
+export function getDevApiUrl(hostname: string): string {
+  return `http://${hostname}:${DEV_API_PORT}`;
+}

@@ -1,0 +1,50 @@
+import { createLocalizer } from '@/i18n/createLocalizer';
+
+import type { AppContext } from '../AppContext';
+import { copyPendingImages, deleteOrphanImages } from './captureImages';
+import { parseDrafts } from './parseDrafts';
+import { recognizeJob } from './recognizeJob';
+
+async function notifyOfScreenshotDrafts({
+  services,
+  captureRepository,
+  preferencesStore,
+}: AppContext): Promise<void> {
+  for (const { id, source, notifiedAt } of await captureRepository.listVisibleJobs()) {
+    if (source !== 'screenshot' || notifiedAt !== null) continue;
+    const { t } = createLocalizer(preferencesStore.getState());
+    const content = {
+      id: `capture:${id}`,
+      title: t('common.appName'),
+      body: t('notifications.captured'),
+      path: `/review/${id}`,
+    };
+    // Home shows the draft even if the notification cannot be presented.
+    await services.notifications.presentNotification(content).catch(services.logError);
+    await captureRepository.updateJob(id, { notifiedAt: Date.now() });
+  }
+}
+
+/**
+ * Takes every stored job as far as it can go. Each step stores its result first, so this also resumes whatever a
+ * kill interrupted.
+ */
+export async function processCaptureJobs(context: AppContext): Promise<void> {
+  const parseRequests: Promise<void>[] = [];
+  // A slow server must not delay the next image, so the requests are awaited only at the end.
+  const startParsing = (): void =>
+    void parseRequests.push(parseDrafts(context, 'new').catch(context.services.logError));
+
+  startParsing();
+  await copyPendingImages(context);
+  await context.recognitionMutex.runExclusive(async () => {
+    for (;;) {
+      await notifyOfScreenshotDrafts(context);
+      const job = await context.captureRepository.findNextDetectedJob();
+      if (!job) return;
+      await recognizeJob(context, job);
+      startParsing();
+    }
+  });
+  await Promise.all([...parseRequests, deleteOrphanImages(context)]);
+}
