@@ -1,33 +1,14 @@
 import { INVITATION_VERBS } from '../../src/lib/capture/vocabulary/invitationPhrases';
-import {
-  createLexicon,
-  findPhrases,
-  type Match,
-  NOUN_PREFIXES,
-} from '../../src/lib/capture/vocabulary/Lexicon';
+import { findPhrases, type Match } from '../../src/lib/capture/vocabulary/Lexicon';
 import {
   CELEBRATION_WORDS,
   isFamilyOccasion,
+  OCCASION_HINTS,
   OCCASION_PHRASES,
 } from '../../src/lib/capture/vocabulary/occasionPhrases';
 import type { Token } from '../../src/lib/capture/vocabulary/tokenizeText';
 import type { OccasionType } from '../../src/lib/event/Event';
 import { type Extraction, NO_VALUE } from './Extraction';
-
-/** Wording that implies an occasion without naming it. */
-const OCCASION_HINTS = createLexicon(
-  {
-    wedding: `أفراح, عريس, عروس, عروسين, معرس, زفة, على كريمة, بارك الله لهما, بارك لهما, مودة ورحمة, فرحنا,
-      لحضور فرح, marriage, bride, groom, together with their families`,
-    aqeeqah: `مولود, مولودة, مولوده, مولودنا, مولودتنا, مولودها, مولودتها, مولودته, مولودهم, مولودي, أسميناه,
-      أسميناها, سميناه, سميناها, newborn, baby boy, baby girl`,
-    graduation:
-      'خريج, خريجة, خريجين, خريجات, تخرجت, درجة الدكتوراه, درجة الماجستير, class of, graduated, graduate',
-    unrelated: `قاعة أفراح, قاعة الأفراح, صالة أفراح, صالة الأفراح, قصر الأفراح, للأفراح, دامت الأفراح,
-      قاعة العروس`,
-  },
-  NOUN_PREFIXES.filter((prefix) => prefix !== 'لل'),
-);
 
 function isRelated<Value>(match: Match<Value | 'unrelated'>): match is Match<Value> {
   return match.value !== 'unrelated';
@@ -49,7 +30,11 @@ export function extractOccasionType(tokens: Token[]): Extraction<OccasionType | 
   const hint = findPhrases<OccasionType | 'unrelated'>(tokens, OCCASION_HINTS).find(isRelated<OccasionType>);
   if (hint && (hint.value !== 'wedding' || mentions[0]?.value !== 'other'))
     return { value: hint.value, isUncertain: true };
-  if (mentions.length > 0) return { value: mentions[0].value, isUncertain: false };
+  if (mentions.length > 0) {
+    // In "farewell dinner" the second word is the occasion.
+    const isDinner = mentions[1]?.value === 'dinner' && mentions[1].start === mentions[0].end;
+    return { value: isDinner ? 'dinner' : mentions[0].value, isUncertain: false };
+  }
 
   const isEvent =
     findPhrases(tokens, CELEBRATION_WORDS).length + findPhrases(tokens, INVITATION_VERBS).length > 0;

@@ -1,7 +1,14 @@
 import { redactSensitiveNumbers } from '../../src/lib/capture/redactSensitiveNumbers';
+import {
+  createPhraseSet,
+  matchPhrase,
+  scanTokens,
+  type Span,
+} from '../../src/lib/capture/vocabulary/Lexicon';
 import { LINK_PATTERN } from '../../src/lib/capture/vocabulary/linkPattern';
+import { repairMisreadWords } from '../../src/lib/capture/vocabulary/repairMisreadWords';
 import { type Token, tokenizeText } from '../../src/lib/capture/vocabulary/tokenizeText';
-import { MASK_CHARACTER } from './tokens';
+import { getKind, MASK_CHARACTER, maskSpans, skipSeparators } from './tokens';
 
 const TIMESTAMP_CHARACTER = '[\\p{Nd}\\p{Cf}\\p{Zs}/.,،:apmصم-]';
 const CLOCK = '\\p{Nd}:\\p{Nd}{2}';
@@ -14,9 +21,40 @@ const MESSAGE_HEADER = new RegExp(
   'gimu',
 );
 
-/** Tokenises `rawText` without the links, message headers and long numbers that could be read as a date. */
+/** The letter O in place of a zero, as in 2O27. */
+const MISREAD_ZERO = /(?<=[0-9]:?O?)O(?![A-NP-Za-z])/g;
+
+/** Right-to-left text can put the minutes first, as in ٣٠:٧. */
+const REVERSED_CLOCK =
+  /(?<![\p{Nd}:])(30|45|٣٠|٤٥|(?:00|15|٠٠|١٥)(?= ?: ?\p{Nd}(?!\p{Nd}))) ?: ?(\p{Nd}{1,2})(?![\p{Nd}:])/gu;
+
+const COUNTDOWN_UNITS = ['يوم, أيام, days', 'ساعة, ساعات, hours', 'دقيقة, دقائق, minutes, mins'].map(
+  (phraseList) => createPhraseSet(phraseList),
+);
+
+/** Reads the days, hours and minutes that a web invitation counts down. */
+function readCountdown(tokens: Token[], start: number): Span | null {
+  let end = start;
+  for (const units of COUNTDOWN_UNITS) {
+    const index = end === start ? start : skipSeparators(tokens, end);
+    const unit =
+      getKind(tokens, index) === 'number' && matchPhrase(tokens, skipSeparators(tokens, index + 1), units);
+    if (!unit) return null;
+    end = unit.end;
+  }
+  return { start, end };
+}
+
+/** Tokenises `rawText` without the links, message headers and numbers that could be mistaken for a date. */
 export function prepareTokens(rawText: string): Token[] {
-  return tokenizeText(
-    redactSensitiveNumbers(rawText).replace(LINK_PATTERN, MASK_CHARACTER).replace(MESSAGE_HEADER, ''),
+  const text = redactSensitiveNumbers(rawText)
+    .replace(LINK_PATTERN, MASK_CHARACTER)
+    .replace(MESSAGE_HEADER, '')
+    .replace(MISREAD_ZERO, '0')
+    .replace(REVERSED_CLOCK, '$2:$1');
+  const tokens = repairMisreadWords(tokenizeText(text));
+  return maskSpans(
+    tokens,
+    scanTokens(tokens, (index) => readCountdown(tokens, index)),
   );
 }

@@ -1,10 +1,13 @@
+import { DAY_PARTS, HOUR_MARKERS } from '../../src/lib/capture/vocabulary/calendarWords';
+import { WELCOME_PHRASES } from '../../src/lib/capture/vocabulary/filterPhrases';
 import { INVITATION_VERBS } from '../../src/lib/capture/vocabulary/invitationPhrases';
-import type { Span } from '../../src/lib/capture/vocabulary/Lexicon';
+import { matchPhrase, type Span } from '../../src/lib/capture/vocabulary/Lexicon';
 import { CELEBRATION_WORDS, OCCASION_PHRASES } from '../../src/lib/capture/vocabulary/occasionPhrases';
 import type { Token } from '../../src/lib/capture/vocabulary/tokenizeText';
 import { findLastPhrase, getKey, getLine, isLineStart } from './tokens';
-import { CORRECTION_PHRASES, UNRELATED_SCHEDULE_PHRASES } from './vocabulary/scheduleWords';
+import { CORRECTION_PHRASES, SIDE_EVENT_WORDS, UNRELATED_SCHEDULE_PHRASES } from './vocabulary/scheduleWords';
 
+const MAX_INTRODUCTION_LENGTH = 10;
 const DEADLINE_PREPOSITIONS = ['قبل', 'اقصاه', 'by', 'before'];
 const TARGET_PREPOSITIONS = ['الي', 'ليوم', 'to'];
 
@@ -19,9 +22,12 @@ function getIntroduction(tokens: Token[], mention: Span): Span {
 function isUnrelated(tokens: Token[], mention: Span): boolean {
   const introduction = getIntroduction(tokens, mention);
   const phrase = findLastPhrase(tokens, introduction, UNRELATED_SCHEDULE_PHRASES);
-  if (!phrase) return false;
+  if (!phrase || mention.start - phrase.end > MAX_INTRODUCTION_LENGTH) return false;
+  // قبل المغرب and قبل الساعة 8 say when to arrive.
+  if (matchPhrase(tokens, phrase.end, DAY_PARTS) ?? matchPhrase(tokens, phrase.end, HOUR_MARKERS))
+    return false;
   const remainder = { start: phrase.end, end: introduction.end };
-  return ![OCCASION_PHRASES, CELEBRATION_WORDS, INVITATION_VERBS].some((lexicon) =>
+  return ![OCCASION_PHRASES, CELEBRATION_WORDS, INVITATION_VERBS, WELCOME_PHRASES].some((lexicon) =>
     findLastPhrase<unknown>(tokens, remainder, lexicon),
   );
 }
@@ -37,9 +43,13 @@ function findCorrectionIndex(tokens: Token[], mentions: Span[]): number {
   return correction.end + Math.max(0, offset);
 }
 
-/** Drops the dates or times that belong to a deadline or a birth, or that a later correction replaces. */
+/** Drops the mentions that belong to a deadline, a birth or a side event, or that a correction replaces. */
 export function selectEventMentions<Mention extends Span>(tokens: Token[], mentions: Mention[]): Mention[] {
   const relatedMentions = mentions.filter((mention) => !isUnrelated(tokens, mention));
   const correctionIndex = findCorrectionIndex(tokens, relatedMentions);
-  return relatedMentions.filter(({ start }) => start >= correctionIndex);
+  const currentMentions = relatedMentions.filter(({ start }) => start >= correctionIndex);
+  const mainMentions = currentMentions.filter(
+    (mention) => !findLastPhrase(tokens, getIntroduction(tokens, mention), SIDE_EVENT_WORDS),
+  );
+  return mainMentions.length > 0 ? mainMentions : currentMentions;
 }

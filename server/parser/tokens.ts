@@ -119,9 +119,10 @@ export function maskSpans(tokens: Token[], spans: Span[]): Token[] {
 }
 
 export function isLatinWord(tokens: Token[], index: number): boolean {
-  return /^[a-z]/.test(getKey(tokens, index));
+  const firstLetter = getKey(tokens, index).charAt(0);
+  return firstLetter >= 'a' && firstLetter <= 'z';
 }
 
 export function isCapitalized(tokens: Token[], index: number): boolean {
-  return getKind(tokens, index) === 'word' && /^\p{Lu}/u.test(tokens[index].text);
+  return isLatinWord(tokens, index) && tokens[index].text[0] !== tokens[index].text[0].toLowerCase();
 }

@@ -1,9 +1,12 @@
+import { findPhrases } from '../../../src/lib/capture/vocabulary/Lexicon';
 import type { Token } from '../../../src/lib/capture/vocabulary/tokenizeText';
-import type { LocalDate } from '../../../src/lib/date/localDate';
+import { getWeekdayIndex, type LocalDate } from '../../../src/lib/date/localDate';
 import type { Extraction } from '../Extraction';
+import { findInvitationStart } from '../findInvitationStart';
 import { selectEventMentions } from '../selectEventMentions';
+import { CORRECTION_PHRASES } from '../vocabulary/scheduleWords';
 import type { DateMention } from './DateMention';
-import { findWeekdayMentions } from './findWeekdayMentions';
+import { findWeekdayMentions, type WeekdayMention } from './findWeekdayMentions';
 import { interpretDateMentions } from './interpretDateMentions';
 import { reconcileDates } from './reconcileDates';
 import { reconcileOcrDates } from './reconcileOcrDates';
@@ -15,19 +18,54 @@ export interface DateOptions {
   isOcrText?: boolean;
 }
 
+interface DateEvidence {
+  dates: DateMention[];
+  weekdays: WeekdayMention[];
+}
+
+function resolvePrintedDate(
+  tokens: Token[],
+  { dates, weekdays }: DateEvidence,
+  { referenceDate, isOcrText }: DateOptions,
+): Extraction<LocalDate> | null {
+  const printedDates = interpretDateMentions(dates, weekdays, referenceDate);
+  const hasMisreadMonth = dates.some(({ start, end }) =>
+    tokens.slice(start, end).some(({ isRepaired }) => isRepaired),
+  );
+  return isOcrText || hasMisreadMonth ? reconcileOcrDates(printedDates) : reconcileDates(printedDates);
+}
+
+/** Resolves a message's weekday or بكرة if the only printed date, `dividerDate`, is above the message. */
+function resolveDateBelowDivider(
+  tokens: Token[],
+  { dates, weekdays }: DateEvidence,
+  dividerDate: LocalDate,
+): LocalDate | null {
+  const invitationStart = findInvitationStart(tokens);
+  const messageWeekdays = weekdays.filter(({ start }) => start >= invitationStart);
+  const isEventDate =
+    dates.some(({ start }) => start >= invitationStart) ||
+    messageWeekdays.some(({ value }) => value === getWeekdayIndex(dividerDate));
+  return isEventDate ? null : resolveRelativeDate(tokens, messageWeekdays, dividerDate).value;
+}
+
+/** A missing date is flagged too, since the text may give one in a form that was not recognised. */
 export function extractDate(
   tokens: Token[],
   mentions: DateMention[],
-  { referenceDate, isOcrText = false }: DateOptions,
+  options: DateOptions,
 ): Extraction<LocalDate | null> {
-  const weekdays = findWeekdayMentions(tokens);
-  const eventMentions = selectEventMentions(tokens, mentions);
-  const printedDates = interpretDateMentions(eventMentions, weekdays, referenceDate);
-  const printedDate = isOcrText ? reconcileOcrDates(printedDates) : reconcileDates(printedDates);
-  if (printedDate) return printedDate;
-  // The text prints a date that does not exist, such as 31 February.
-  if (eventMentions.length > 0) return { value: null, isUncertain: true };
+  const { referenceDate, isOcrText = false } = options;
+  const evidence = { dates: selectEventMentions(tokens, mentions), weekdays: findWeekdayMentions(tokens) };
+  if (evidence.dates.length === 0) {
+    const { value, isUncertain } = resolveRelativeDate(tokens, evidence.weekdays, referenceDate);
+    return { value, isUncertain: isUncertain || isOcrText || value === null };
+  }
 
-  const { value, isUncertain } = resolveRelativeDate(tokens, weekdays, referenceDate);
-  return { value, isUncertain: isUncertain || isOcrText || value === null };
+  const date = resolvePrintedDate(tokens, evidence, options);
+  if (!date) return { value: null, isUncertain: true };
+  if (date.value <= referenceDate) {
+    return { value: resolveDateBelowDivider(tokens, evidence, date.value) ?? date.value, isUncertain: true };
+  }
+  return { ...date, isUncertain: date.isUncertain || findPhrases(tokens, CORRECTION_PHRASES).length > 0 };
 }

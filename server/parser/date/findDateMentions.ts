@@ -33,8 +33,16 @@ function readDayOnly(tokens: Token[], start: number): DateMention | null {
     matchPhraseBefore(tokens, start, DATE_LABELS) !== null ||
     (matchPhraseBefore(tokens, getKey(tokens, start - 1) === 'the' ? start - 1 : start, WEEKDAYS) !== null &&
       (day.value > 12 || ORDINAL_SUFFIXES.includes(getKey(tokens, day.end))));
-  if (!month && !(isIntroduced && getKind(tokens, start) === 'number')) return null;
-  const value = readInBothCalendars({ day: day.value, month: null, year: null, monthOffset: month?.value });
+  const isOrdinalDay =
+    ['يوم', 'اليوم'].includes(getKey(tokens, start - 1)) && getKey(tokens, start).startsWith('ال');
+  if (!month && !isOrdinalDay && !(isIntroduced && getKind(tokens, start) === 'number')) return null;
+  const value = readInBothCalendars({
+    day: day.value,
+    month: null,
+    year: null,
+    monthOffset: month?.value,
+    isGuess: true,
+  });
   return { start, end: month?.end ?? day.end, value };
 }
 

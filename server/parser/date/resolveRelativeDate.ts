@@ -21,11 +21,12 @@ import {
   AFTER_NEXT_PHRASES,
   DAY_COUNT_UNITS,
   DAY_COUNT_WORDS,
+  DAY_EPITHETS,
   NEXT_WEEK_PHRASES,
 } from '../vocabulary/scheduleWords';
 import type { WeekdayMention } from './findWeekdayMentions';
 
-const DELAY_PREPOSITIONS = ['بعد', 'عقب', 'in'];
+const DELAY_PREPOSITIONS = ['بعد', 'عقب', 'خلال', 'in'];
 const MAX_UNIT_COUNT = 60;
 
 /** Reads بعد ثلاثة أيام or "in two weeks" as a number of days. */
@@ -39,8 +40,9 @@ function readDelay(tokens: Token[], start: number): Match<number> | null {
     : null;
 }
 
-/** اليوم is also the label of a weekday, and a chat's date divider. */
-function isHeading(tokens: Token[], mention: Match<number>): boolean {
+/** اليوم is also the label of a weekday, a chat's date divider, and part of هذا اليوم السعيد. */
+function isOtherSense(tokens: Token[], mention: Match<number>): boolean {
+  if (matchPhrase(tokens, mention.end, DAY_EPITHETS)) return true;
   if (!['اليوم', 'today'].includes(getKey(tokens, mention.start))) return false;
   return isWholeLine(tokens, mention) || [':', '/', 'التاريخ'].includes(getKey(tokens, mention.end));
 }
@@ -52,7 +54,7 @@ function findDayOffsets(tokens: Token[]): number[] {
   );
   return selectEventMentions(
     tokens,
-    mentions.filter((mention) => !isHeading(tokens, mention)),
+    mentions.filter((mention) => !isOtherSense(tokens, mention)),
   ).map(({ value }) => value);
 }
 
@@ -65,7 +67,7 @@ function resolveWeekday(tokens: Token[], weekday: WeekdayMention, referenceDate:
   return matchPhrase(tokens, weekday.end, AFTER_NEXT_PHRASES) ? addDays(date, DAYS_PER_WEEK) : date;
 }
 
-/** Resolves a text without a printed date. The week of a bare weekday is always a guess. */
+/** Resolves a text without a printed date. A bare weekday is a guess, and so is a bare اليوم, which is often not a date. */
 export function resolveRelativeDate(
   tokens: Token[],
   weekdays: WeekdayMention[],
@@ -75,7 +77,9 @@ export function resolveRelativeDate(
   // A weekday alone on a line can be a chat's date divider.
   const weekday = weekdays.find((mention) => !isWholeLine(tokens, mention)) ?? weekdays[0];
   if (!weekday)
-    return dates.length > 0 ? { value: dates[dates.length - 1], isUncertain: dates.length > 1 } : NO_VALUE;
+    return dates.length > 0
+      ? { value: dates[dates.length - 1], isUncertain: dates.length > 1 || dates[0] === referenceDate }
+      : NO_VALUE;
 
   const confirmedDate = dates.find((date) => getWeekdayIndex(date) === weekday.value);
   return {

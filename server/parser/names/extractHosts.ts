@@ -7,6 +7,8 @@ import { findPhrases, matchPhrase, type Span } from '../../../src/lib/capture/vo
 import type { Token } from '../../../src/lib/capture/vocabulary/tokenizeText';
 import type { Extraction } from '../Extraction';
 import {
+  findLastPhrase,
+  getKey,
   getKind,
   getLine,
   isLatinWord,
@@ -14,10 +16,13 @@ import {
   isLineStart,
   MAX_SEARCH_DISTANCE,
   skipSeparators,
+  skipWhile,
 } from '../tokens';
-import { ORGANIZATION_WORDS } from '../vocabulary/stopWords';
+import { CONJUNCTIONS, ORGANIZATION_WORDS } from '../vocabulary/stopWords';
 import type { Name } from './readName';
 import { readNameList } from './readNameList';
+
+const CLAUSE_ENDS = [',', '،', '!', '\n'];
 
 function isPersonOrOrganization(tokens: Token[], name: Name): boolean {
   return (
@@ -60,14 +65,16 @@ function readHostsBetweenVerbs(tokens: Token[], openingVerb: Span, invitationVer
 }
 
 /** Reads the lines of names that end at `verb`, as in فلان يتشرف بدعوتكم and "Bilal & Amina invite you". */
-function readHostsBeforeVerb(tokens: Token[], verb: Span): Name[] {
+function readHostLinesBeforeVerb(tokens: Token[], verb: Span): Name[] {
   let hosts: Name[] = [];
   let { start } = getLine(tokens, verb.start);
   while (start >= 0 && verb.start - start < MAX_SEARCH_DISTANCE) {
     const { names, isComplete } = readNameList(tokens, { start, end: verb.start });
-    // Any capitalised English line looks like a name, so only the nearest one counts without a title.
+    // Any capitalised English line looks like a name, so only the nearest one, or a pair, counts without a title.
+    const isJoined =
+      hosts.length === 0 || findLastPhrase(tokens, { start, end: hosts[0].start }, CONJUNCTIONS) !== null;
     const isHost = (name: Name): boolean =>
-      hosts.length > 0 ? name.isPersonal : isPersonOrOrganization(tokens, name);
+      isJoined && hosts.length < 2 ? isPersonOrOrganization(tokens, name) : name.isPersonal;
     if (!isComplete || (names.length > 0 && !isHost(names[0]))) break;
     hosts = names;
     if (
@@ -79,6 +86,16 @@ function readHostsBeforeVerb(tokens: Token[], verb: Span): Name[] {
     start = start > 0 ? getLine(tokens, start - 1).start : -1;
   }
   return hosts;
+}
+
+/** An opening phrase can precede the hosts on their line, as in "With joy, Bilal and Amina invite you". */
+function readHostsBeforeVerb(tokens: Token[], verb: Span): Name[] {
+  const hosts = readHostLinesBeforeVerb(tokens, verb);
+  if (hosts.length > 0) return hosts;
+  const start =
+    skipWhile(verb.start, -1, (index) => index >= 0 && !CLAUSE_ENDS.includes(getKey(tokens, index))) + 1;
+  const { names, isComplete } = readNameList(tokens, { start, end: verb.start });
+  return isComplete ? names.filter((name) => isPersonOrOrganization(tokens, name)) : [];
 }
 
 /** الداعي: فلان, with any further hosts on the following lines. */
@@ -122,8 +139,14 @@ export function extractHosts(tokens: Token[]): Extraction<Name[]> {
     findHosts([...openingVerbs, ...verbs], (verb) => readHostsBeforeVerb(tokens, verb)) ??
     findHosts(labels, readKnownNamesAfter) ??
     [];
+  // A bilingual card repeats its hosts in the other script.
+  const value = hosts.filter(
+    ({ end }) => isLatinWord(tokens, end - 1) === isLatinWord(tokens, hosts[0].end - 1),
+  );
   return {
-    value: hosts,
-    isUncertain: hosts.some((name) => !isPersonOrOrganization(tokens, name) && name.end - name.start === 1),
+    value,
+    isUncertain:
+      hosts.length > 0 &&
+      hosts.every((name) => !isPersonOrOrganization(tokens, name) && name.end - name.start === 1),
   };
 }

@@ -21,6 +21,8 @@ const OWN_OCCASION_PHRASES = createPhraseSet(
   ['ل'],
 );
 const KUNYA_KEYS = ['ابو', 'ام', 'بو', 'ال'];
+/** Further into a text than this, a name that stands alone is unlikely to belong to the card. */
+const MAX_CARD_TOKEN_COUNT = 200;
 const MAX_POSSESSOR_LENGTH = 7;
 
 /** Reads the names of "Sara & Omar's wedding". */
@@ -40,17 +42,14 @@ function readPossessors(tokens: Token[], occasion: Span): Name[] {
   return [];
 }
 
-/** Returns the lines that hold only a couple or a known name, couples first. */
+/** Returns the couples and known names that stand alone at the start of a line, couples first. */
 function findNameLines(tokens: Token[]): Name[][] {
-  const lines = scanTokens(tokens, (index) => {
+  const lines = scanTokens(tokens.slice(0, MAX_CARD_TOKEN_COUNT), (index) => {
     if (getKind(tokens, index - 1) !== 'lineBreak') return null;
-    const names = readNameList(tokens, getLine(tokens, index)).isComplete
-      ? readSubjectNames(tokens, index)
-      : [];
+    const names = readSubjectNames(tokens, index);
+    if (names.length === 0 || getKind(tokens, names[names.length - 1].end) === 'word') return null;
     const isSubject =
-      names.length > 0 &&
-      (names[0].isPersonal || names.length === 2) &&
-      !KUNYA_KEYS.includes(getKey(tokens, names[0].start));
+      (names[0].isPersonal || names.length === 2) && !KUNYA_KEYS.includes(getKey(tokens, names[0].start));
     return isSubject ? { start: index, end: names[names.length - 1].end, names } : null;
   });
   return lines

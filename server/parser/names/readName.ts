@@ -1,15 +1,25 @@
 import { GREGORIAN_MONTHS, WEEKDAYS } from '../../../src/lib/capture/vocabulary/calendarWords';
 import { WELCOME_PHRASES } from '../../../src/lib/capture/vocabulary/filterPhrases';
+import { HONORIFICS } from '../../../src/lib/capture/vocabulary/honorifics';
 import { INVITATION_VERBS, KINSHIP_WORDS } from '../../../src/lib/capture/vocabulary/invitationPhrases';
 import { matchPhrase, mergeLexicons, type Span } from '../../../src/lib/capture/vocabulary/Lexicon';
-import { CELEBRATION_WORDS, OCCASION_PHRASES } from '../../../src/lib/capture/vocabulary/occasionPhrases';
+import {
+  CELEBRATION_WORDS,
+  OCCASION_HINTS,
+  OCCASION_PHRASES,
+} from '../../../src/lib/capture/vocabulary/occasionPhrases';
 import type { Token } from '../../../src/lib/capture/vocabulary/tokenizeText';
 import { VENUE_WORDS } from '../../../src/lib/capture/vocabulary/venueWords';
 import { isClauseStart } from '../isClauseStart';
 import { getKey, getKind, isCapitalized, isLatinWord, joinTokens, skipSeparators } from '../tokens';
 import { GIVEN_NAMES } from '../vocabulary/givenNames';
-import { HONORIFICS, NAME_CONNECTORS, NAME_LIST_FILLERS, RELATION_WORDS } from '../vocabulary/nameWords';
-import { CITY_PHRASES, NON_NAME_WORDS } from '../vocabulary/stopWords';
+import {
+  NAME_CONNECTORS,
+  NAME_LIST_FILLERS,
+  RELATION_WORDS,
+  SUBJECT_INTRODUCERS,
+} from '../vocabulary/nameWords';
+import { CITY_PHRASES, CONJUNCTIONS, NON_NAME_WORDS, ORGANIZATION_WORDS } from '../vocabulary/stopWords';
 
 export interface Name extends Span {
   text: string;
@@ -20,10 +30,13 @@ export interface Name extends Span {
 const NON_NAME_PHRASES = mergeLexicons([
   NON_NAME_WORDS,
   KINSHIP_WORDS,
+  OCCASION_HINTS,
   OCCASION_PHRASES,
   CELEBRATION_WORDS,
   WELCOME_PHRASES,
   CITY_PHRASES,
+  SUBJECT_INTRODUCERS,
+  CONJUNCTIONS,
 ]);
 const PREPOSITION_WITH_ARTICLE = /^(?:بال|لل)../;
 const MAX_NAME_TOKEN_COUNT = 14;
@@ -35,7 +48,7 @@ function isVenueStart(tokens: Token[], index: number): boolean {
 
 /** Returns true for العائلة in مجلس العائلة, and for "family" in "the Khan family". */
 function isFamilyWord(tokens: Token[], index: number): boolean {
-  return ['العايله', 'family'].includes(getKey(tokens, index));
+  return ['العايله', 'family', 'families'].includes(getKey(tokens, index));
 }
 
 function isNameWord(tokens: Token[], index: number): boolean {
@@ -56,8 +69,18 @@ function isNameWord(tokens: Token[], index: number): boolean {
   );
 }
 
-/** Returns true if the token at `index` continues a name that began before it. */
-function isNameContinued(tokens: Token[], index: number): boolean {
+/** السيد and الشيخ are also family names, so they begin another name only before a slash or a full name. */
+function isNextNameStart(tokens: Token[], index: number): boolean {
+  const honorific = matchPhrase(tokens, index, HONORIFICS);
+  if (!honorific) return false;
+  return (
+    getKey(tokens, honorific.end) === '/' ||
+    [honorific.end, honorific.end + 1].every((next) => isNameWord(tokens, next))
+  );
+}
+
+/** Returns true if the token at `index` continues the name that begins at `start`. */
+function isNameContinued(tokens: Token[], index: number, start: number): boolean {
   if (index >= tokens.length) return false;
   const { kind, key, hasLeadingSpace } = tokens[index];
   const previousIndex = getKind(tokens, index - 1) === 'lineBreak' ? index - 2 : index - 1;
@@ -69,9 +92,10 @@ function isNameContinued(tokens: Token[], index: number): boolean {
     return isInsideWord && (key === '-' || (key === "'" && getKey(tokens, index + 1) !== 's'));
   }
   if (kind === 'word' && (isAfterConnector || getKind(tokens, index - 1) === 'symbol')) return true;
-  // السيد and الشيخ are also family names, so only a slash shows that they begin another name.
-  if (getKey(tokens, index + 1) === '/' && matchPhrase(tokens, index, HONORIFICS)) return false;
-  return isNameWord(tokens, index);
+  // ضيف الله, and شركة الخليج للتأمين.
+  if (key === 'الله' || (key.startsWith('لل') && matchPhrase(tokens, start, ORGANIZATION_WORDS)))
+    return !isClauseStart(tokens, index);
+  return isNameWord(tokens, index) && !isNextNameStart(tokens, index);
 }
 
 /** Reads the honorifics and relation words before a name; `text` holds the relation words. */
@@ -109,7 +133,7 @@ export function readName(tokens: Token[], start: number): Name | null {
     return null;
 
   let end = prefix.end + 1;
-  while (end - prefix.end < MAX_NAME_TOKEN_COUNT && isNameContinued(tokens, end)) end += 1;
+  while (end - prefix.end < MAX_NAME_TOKEN_COUNT && isNameContinued(tokens, end, prefix.end)) end += 1;
   return {
     start,
     end,

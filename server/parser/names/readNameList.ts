@@ -1,8 +1,9 @@
+import { HONORIFICS } from '../../../src/lib/capture/vocabulary/honorifics';
 import { KINSHIP_WORDS } from '../../../src/lib/capture/vocabulary/invitationPhrases';
 import { matchPhrase, type Span } from '../../../src/lib/capture/vocabulary/Lexicon';
 import type { Token } from '../../../src/lib/capture/vocabulary/tokenizeText';
 import { getKey, skipSeparators } from '../tokens';
-import { HONORIFICS, NAME_LIST_FILLERS } from '../vocabulary/nameWords';
+import { NAME_LIST_FILLERS } from '../vocabulary/nameWords';
 import { type Name, readName } from './readName';
 
 interface NameList {

@@ -1,5 +1,7 @@
+import { HONORIFICS } from '../../../src/lib/capture/vocabulary/honorifics';
 import { KINSHIP_WORDS } from '../../../src/lib/capture/vocabulary/invitationPhrases';
 import { matchPhrase } from '../../../src/lib/capture/vocabulary/Lexicon';
+import { OCCASION_PHRASES } from '../../../src/lib/capture/vocabulary/occasionPhrases';
 import type { Token } from '../../../src/lib/capture/vocabulary/tokenizeText';
 import {
   getKey,
@@ -10,8 +12,8 @@ import {
   MAX_SEARCH_DISTANCE,
   skipSeparators,
 } from '../tokens';
-import { HONORIFICS, RELATION_WORDS, SUBJECT_FILLERS } from '../vocabulary/nameWords';
-import { ORGANIZATION_WORDS } from '../vocabulary/stopWords';
+import { RELATION_WORDS, SUBJECT_FILLERS } from '../vocabulary/nameWords';
+import { CONJUNCTIONS, ORGANIZATION_WORDS } from '../vocabulary/stopWords';
 import { type Name, readName } from './readName';
 
 /** A name, and what stands between it and the phrase before it. */
@@ -21,7 +23,6 @@ interface IntroducedName extends Name {
   isOnLaterLine: boolean;
 }
 
-const CONJUNCTIONS = ['و', 'and', '&', '+'];
 const MAX_SUBJECT_COUNT = 4;
 
 function readIntroducedName(tokens: Token[], start: number): IntroducedName | null {
@@ -33,7 +34,7 @@ function readIntroducedName(tokens: Token[], start: number): IntroducedName | nu
     const name = filler ? null : readName(tokens, index);
     if (name) {
       const gap = tokens.slice(start, index);
-      const hasConjunction = gap.some(({ key }) => CONJUNCTIONS.includes(key));
+      const hasConjunction = gap.some(({ key }) => CONJUNCTIONS.has(key));
       return {
         ...name,
         hasKinshipWord,
@@ -41,7 +42,7 @@ function readIntroducedName(tokens: Token[], start: number): IntroducedName | nu
         isOnLaterLine: gap.some(({ kind }) => kind === 'lineBreak'),
       };
     }
-    const end = CONJUNCTIONS.includes(getKey(tokens, index))
+    const end = CONJUNCTIONS.has(getKey(tokens, index))
       ? index + 1
       : (filler ?? matchPhrase(tokens, index, HONORIFICS))?.end;
     if (end === undefined) return null;
@@ -55,30 +56,45 @@ export function canBeSubject(tokens: Token[], { start }: Name): boolean {
   return !matchPhrase(tokens, start, ORGANIZATION_WORDS) && !matchPhrase(tokens, start, RELATION_WORDS);
 }
 
+function isSingleWord({ text }: Name): boolean {
+  return !text.replace(/^عبد /, '').includes(' ');
+}
+
 function isSecondSubject(tokens: Token[], name: IntroducedName, previous: Name): boolean {
+  const isLatin = isLatinWord(tokens, name.start);
+  // A bilingual card repeats the names in the other script, and "son of Mr Khan" names a parent.
+  if (isLatin !== isLatinWord(tokens, previous.start) || getKey(tokens, name.start - 1) === 'of')
+    return false;
   if (!canBeSubject(tokens, name)) return false;
-  // "Son of Mr Khan" names a parent.
-  if (name.hasKinshipWord) return getKey(tokens, name.start - 1) !== 'of';
-  if (name.hasConjunction && !name.isOnLaterLine)
-    return name.isPersonal || isLatinWord(tokens, name.start) || name.end - name.start === 1;
-  if (name.hasConjunction)
-    return (
-      (name.isPersonal || isLatinWord(tokens, name.start) || isLineStart(tokens, name.start)) &&
-      isLineEnd(tokens, name.end)
-    );
-  return name.isPersonal && isLineStart(tokens, previous.start) && isLineEnd(tokens, name.end);
+  if (name.hasKinshipWord) return true;
+  if (name.hasConjunction && !name.isOnLaterLine) return name.isPersonal || isLatin || isSingleWord(name);
+  if (!isLineEnd(tokens, name.end)) return false;
+  if (name.hasConjunction) return name.isPersonal || isLatin || isLineStart(tokens, name.start);
+  const isPair = isLineStart(tokens, previous.start) && isSingleWord(name) === isSingleWord(previous);
+  return isPair && (name.isPersonal || (!isLatin && isSingleWord(name) && !hasArticle(tokens, name)));
+}
+
+function hasArticle(tokens: Token[], { start }: Name): boolean {
+  return getKey(tokens, start).startsWith('ال');
 }
 
 function isFirstSubject(tokens: Token[], name: IntroducedName, hasPartner: boolean): boolean {
-  if (!canBeSubject(tokens, name) || name.hasConjunction) return false;
+  // مبارك is a name, except in a greeting such as مبارك التخرج.
+  const isGreeting = name.isOnLaterLine && matchPhrase(tokens, name.end, OCCASION_PHRASES) !== null;
+  if (!canBeSubject(tokens, name) || name.hasConjunction || isGreeting) return false;
   if (name.isPersonal || hasPartner) return true;
-  if (name.isOnLaterLine) {
-    const isIntroduced = name.hasKinshipWord || getKey(tokens, name.start - 2) === 'of';
-    return isIntroduced && isLineEnd(tokens, name.end);
-  }
-  if (name.hasKinshipWord) return true;
-  if (isLatinWord(tokens, name.start)) return getKind(tokens, name.start - 1) === 'word';
-  return getKind(tokens, name.start - 1) === 'word' && !getKey(tokens, name.start).startsWith('ال');
+
+  const isLatin = isLatinWord(tokens, name.start);
+  if (!name.isOnLaterLine)
+    return (
+      name.hasKinshipWord ||
+      ((!isLatin || getKind(tokens, name.start - 1) === 'word') && !hasArticle(tokens, name))
+    );
+  const isIntroduced = name.hasKinshipWord || getKey(tokens, name.start - 2) === 'of';
+  return (
+    isLineEnd(tokens, name.end) &&
+    (isIntroduced || (!isLatin && isSingleWord(name) && !hasArticle(tokens, name)))
+  );
 }
 
 /** Reads the person or couple named from `start` on, past words such as ابنه and الدكتور. */

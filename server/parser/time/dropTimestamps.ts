@@ -1,7 +1,6 @@
-import { INVITATION_VERBS } from '../../../src/lib/capture/vocabulary/invitationPhrases';
 import { createPhraseSet, findPhrases } from '../../../src/lib/capture/vocabulary/Lexicon';
-import { OCCASION_PHRASES } from '../../../src/lib/capture/vocabulary/occasionPhrases';
 import type { Token } from '../../../src/lib/capture/vocabulary/tokenizeText';
+import { findInvitationStart } from '../findInvitationStart';
 import { getKind, getLine, isLineEnd, isWholeLine } from '../tokens';
 import type { TimeMention } from './findTimeMentions';
 import { isAbbreviatedDayPart, isClockPart } from './readClock';
@@ -22,13 +21,6 @@ function hasTimestampFormat(tokens: Token[], { start, end, clock, endClock }: Ti
 function countWordsInLine(tokens: Token[], index: number): number {
   const { start, end } = getLine(tokens, index);
   return tokens.slice(start, end).filter(({ kind }) => kind === 'word').length;
-}
-
-function findInvitationStart(tokens: Token[]): number {
-  const starts = [OCCASION_PHRASES, INVITATION_VERBS].flatMap(
-    (lexicon) => findPhrases<unknown>(tokens, lexicon)[0]?.start ?? [],
-  );
-  return starts.length > 0 ? getLine(tokens, Math.min(...starts)).start : getLine(tokens, 0).end;
 }
 
 /** Drops the status-bar clock and the message timestamps of a screenshot. */

@@ -5,7 +5,7 @@ import type { LocalTime } from '../../../src/lib/date/localTime';
 import { type Extraction, NO_VALUE } from '../Extraction';
 import { findBest } from '../findBest';
 import { selectEventMentions } from '../selectEventMentions';
-import { findLastPhrase, getLine, isLineStart, isWholeLine } from '../tokens';
+import { findLastPhrase, getLine, isLineStart, isWholeLine, maskSpans } from '../tokens';
 import { DAY_PART_HINTS, TIME_LABELS } from '../vocabulary/scheduleWords';
 import { dropTimestamps } from './dropTimestamps';
 import type { TimeMention } from './findTimeMentions';
@@ -66,7 +66,8 @@ export function extractTimes(tokens: Token[], mentions: TimeMention[], context: 
     return { startTime: { value: null, isUncertain: context.hasPrayerTime }, endTime: NO_VALUE };
   }
 
-  const hint = findPhrases(tokens, DAY_PART_HINTS).at(0)?.value;
+  const hints = findPhrases(maskSpans(tokens, mentions), DAY_PART_HINTS);
+  const hint = findBest(hints, ({ end }) => -Math.abs(end - start.start))?.value;
   const startMinute = resolveStartMinute(start, hint ?? 'evening');
   const isHalfDayKnown =
     isUnambiguous(start.clock) ||

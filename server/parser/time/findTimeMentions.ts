@@ -3,7 +3,8 @@ import { matchPhrase, scanTokens, type Span } from '../../../src/lib/capture/voc
 import type { Token } from '../../../src/lib/capture/vocabulary/tokenizeText';
 import { getKind, skipPhrases } from '../tokens';
 import { NAMED_HOURS, RANGE_CONNECTORS } from '../vocabulary/scheduleWords';
-import { type Clock, readClock } from './readClock';
+import { CONJUNCTIONS } from '../vocabulary/stopWords';
+import { type Clock, isAfterBetween, readClock } from './readClock';
 
 /** One time, or a range of two. */
 export interface TimeMention extends Span {
@@ -27,7 +28,8 @@ function readNamedHour(tokens: Token[], start: number): Clock | null {
 
 function readRangeEnd(tokens: Token[], clock: Clock): Clock | null {
   const isWrapped = getKind(tokens, clock.end) === 'lineBreak' && getKind(tokens, clock.end + 1) === 'word';
-  const connector = matchPhrase(tokens, isWrapped ? clock.end + 1 : clock.end, RANGE_CONNECTORS);
+  const connectors = isAfterBetween(tokens, clock.start) ? CONJUNCTIONS : RANGE_CONNECTORS;
+  const connector = matchPhrase(tokens, isWrapped ? clock.end + 1 : clock.end, connectors);
   if (!connector) return null;
   const hourIndex = skipPhrases(tokens, connector.end, HOUR_MARKERS);
   return readClock(tokens, hourIndex) ?? readNamedHour(tokens, hourIndex);

@@ -93,11 +93,16 @@ function isAfterPreposition(tokens: Token[], hour: Span): boolean {
   return isEnglish && !isAddress;
 }
 
+/** In بين الساعة 7 و 9, the conjunction joins two hours rather than an hour and its minutes. */
+export function isAfterBetween(tokens: Token[], start: number): boolean {
+  return [start - 1, start - 2].some((index) => ['بين', 'between'].includes(getKey(tokens, index)));
+}
+
 /** Reads the possible time whose hour is at `start`. */
 export function readClock(tokens: Token[], start: number): Clock | null {
   const hour = readSmallNumber(tokens, start);
   if (!hour || hour.value > 24) return null;
-  const spokenMinutes = readSpokenMinutes(tokens, hour.end);
+  const spokenMinutes = isAfterBetween(tokens, start) ? null : readSpokenMinutes(tokens, hour.end);
   const minutes = readDigitalMinutes(tokens, hour.end) ?? spokenMinutes;
   if (minutes && Math.abs(minutes.value) > 59) return null;
 

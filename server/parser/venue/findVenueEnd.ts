@@ -1,10 +1,10 @@
+import { HONORIFICS } from '../../../src/lib/capture/vocabulary/honorifics';
 import { matchPhrase } from '../../../src/lib/capture/vocabulary/Lexicon';
 import type { Token } from '../../../src/lib/capture/vocabulary/tokenizeText';
 import { VENUE_WORDS } from '../../../src/lib/capture/vocabulary/venueWords';
 import { isClauseStart } from '../isClauseStart';
 import { hasAttachedConjunction } from '../names/splitConjunctions';
 import { getKey, getKind, isCapitalized, isLatinWord, isLineEnd } from '../tokens';
-import { HONORIFICS } from '../vocabulary/nameWords';
 import { CITY_PHRASES } from '../vocabulary/stopWords';
 
 const MAX_VENUE_TOKEN_COUNT = 10;
@@ -20,11 +20,11 @@ function isEnglishNameContinued(tokens: Token[], index: number): boolean {
 function isArabicNameContinued(tokens: Token[], index: number, start: number): boolean {
   const { key } = tokens[index];
   if (isClauseStart(tokens, index) || key === 'و') return false;
-  // للاحتفالات والمؤتمرات is one name.
+  // The conjunction is part of the name in للاحتفالات والمؤتمرات and ألف ليلة وليلة.
   if (hasAttachedConjunction(tokens, index)) {
     return (
       (key.startsWith('وال') && getKey(tokens, index - 1).startsWith('لل')) ||
-      (index === start + 1 && isLineEnd(tokens, index + 1))
+      (isLineEnd(tokens, index + 1) && (index === start + 1 || key.slice(1) === getKey(tokens, index - 1)))
     );
   }
   // A noun with the article, as in المزرعة, takes only adjectives.

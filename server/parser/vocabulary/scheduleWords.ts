@@ -46,6 +46,9 @@ export const NEXT_WEEK_PHRASES = createPhraseSet(
 export const AFTER_NEXT_PHRASES = createPhraseSet(
   'بعد القادم, بعد القادمة, بعد الجاي, بعد الجاية, اللي بعد الجاي, اللي بعد الجاية, اللي بعده, after next',
 );
+export const DAY_EPITHETS = createPhraseSet(
+  'السعيد, السعيدة, المميز, المميزة, الجميل, الجميلة, المبارك, المباركة, الكبير, الخاص, المنتظر, الموعود, الذي, التي',
+);
 export const PAST_WORDS = createPhraseSet('الماضي, الماضية, الفائت, اللي فات, اللي فاتت, اللي راح, اللي طاف');
 
 /** Introduces a date or time that is not the event's: a deadline, a birth or a replaced date. */
@@ -53,6 +56,12 @@ export const UNRELATED_SCHEDULE_PHRASES = createPhraseSet(
   `قبل, أقصاه, آخر موعد, تأكيد, لتأكيد, التأكيد, للتأكيد, الرد, للاعتذار, بدلا من, بدل, رزقنا, رزقني, رزقت, حرر, تاريخ النشر,
    آخر ظهور, before, rsvp, respond, reply, confirm, instead of, born, last seen, posted, sent`,
   CONJUNCTION_PREFIXES,
+);
+
+/** A smaller event that a wedding card can list beside the wedding. */
+export const SIDE_EVENT_WORDS = createPhraseSet(
+  'حناء, حنة, حنا, غمرة, جلوة, سهرة الشباب, حمام العريس, henna, mehndi',
+  ARTICLE_PREFIXES,
 );
 
 /** What follows one of these replaces the date or time that was given before it. */
@@ -96,7 +105,8 @@ export const TIME_LABELS = createLexicon(
 /** Wording anywhere in a text that settles the half of the day of a bare hour. */
 export const DAY_PART_HINTS = createLexicon(
   {
-    morning: 'صباح يوم, صباح الجمعة, صباح السبت, الصبح, ريوق, breakfast, brunch',
+    morning:
+      'صباح يوم, صباح الجمعة, صباح السبت, الصبح, صباحا, في الصباح, صباح الغد, صباح غد, ريوق, breakfast, brunch',
     noon: 'ظهر يوم, غداء, الغدا, غداكم, غداك, lunch',
     evening: 'مساء, عصر يوم, الليلة, عشاء, عشا, عشاكم, عشاك, غبقة, dinner, tonight, evening',
     night: 'سحور, سحوركم, suhoor',

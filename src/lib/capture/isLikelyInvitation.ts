@@ -6,11 +6,19 @@ import {
   RELATIVE_DAYS,
   WEEKDAYS,
 } from './vocabulary/calendarWords';
-import { CARD_PHRASES, COUNTER_PHRASES, WELCOME_PHRASES } from './vocabulary/filterPhrases';
+import { COUNTER_PHRASES } from './vocabulary/counterPhrases';
+import { AT_HOME_PHRASES, CARD_PHRASES, WELCOME_PHRASES } from './vocabulary/filterPhrases';
+import { HONORIFICS } from './vocabulary/honorifics';
 import { HOST_LABELS, INVITATION_VERBS, KINSHIP_WORDS, OPENING_VERBS } from './vocabulary/invitationPhrases';
 import { findPhrases, type Lexicon } from './vocabulary/Lexicon';
 import { LINK_PATTERN } from './vocabulary/linkPattern';
-import { CELEBRATION_WORDS, isFamilyOccasion, OCCASION_PHRASES } from './vocabulary/occasionPhrases';
+import {
+  CELEBRATION_WORDS,
+  isFamilyOccasion,
+  OCCASION_HINTS,
+  OCCASION_PHRASES,
+} from './vocabulary/occasionPhrases';
+import { repairMisreadWords } from './vocabulary/repairMisreadWords';
 import { type Token, tokenizeText } from './vocabulary/tokenizeText';
 import { VENUE_WORDS } from './vocabulary/venueWords';
 
@@ -23,49 +31,90 @@ const CUE_WEIGHTS = {
   date: 1,
   venue: 1,
   host: 1,
-  cardWording: 0.5,
+  cardWording: 1,
+  celebration: 0.5,
   time: 0.5,
 };
-type Cue = keyof typeof CUE_WEIGHTS;
-
-const COUNTER_WEIGHTS = { strong: 4, weak: 1.5 };
+type Cues = Record<keyof typeof CUE_WEIGHTS, boolean>;
 const MIN_SCORE = 4;
 
-const NUMERIC_DATE = /[0-9] \/ [0-9]|[0-9] [-.|\\] [0-9]{1,2} [-.|\\] [0-9]/;
+/** The less plainly a text invites, the more each phrase of another kind of text counts against it. */
+const COUNTER_WEIGHTS = {
+  familyFormula: { strong: 4.5, weak: 0.5, conversational: 0 },
+  invitingWording: { strong: 4.5, weak: 1.5, conversational: 0.25 },
+  noInvitingWording: { strong: 4.5, weak: 3, conversational: 2 },
+};
 
-function detectCues(tokens: Token[]): Record<Cue, boolean> {
+const NUMERIC_DATE = /[0-9] \/ [0-9]|[0-9] [^\p{L}0-9\s:] [0-9]{1,2} [^\p{L}0-9\s:] [0-9]/u;
+
+function detectCues(tokens: Token[]): Cues {
   const hasPhrase = (...lexicons: Lexicon<unknown>[]): boolean =>
     lexicons.some((lexicon) => findPhrases(tokens, lexicon).length > 0);
-  const occasions = findPhrases(tokens, OCCASION_PHRASES).filter(({ value }) => value !== 'unrelated');
+  const occasions = [...findPhrases(tokens, OCCASION_PHRASES), ...findPhrases(tokens, OCCASION_HINTS)];
   const hasFormula = hasPhrase(INVITATION_VERBS);
-  const hasNumericDate = NUMERIC_DATE.test(tokens.map(({ key }) => key).join(' '));
   return {
     formula: hasFormula,
     welcome: !hasFormula && hasPhrase(WELCOME_PHRASES),
-    occasion: occasions.length > 0,
+    occasion: occasions.some(({ value }) => value !== 'unrelated'),
     familyOccasion: occasions.some(({ value }) => isFamilyOccasion(value)),
-    date: hasNumericDate || hasPhrase(WEEKDAYS, RELATIVE_DAYS, GREGORIAN_MONTHS, HIJRI_MONTHS),
-    venue: hasPhrase(VENUE_WORDS),
+    date:
+      hasPhrase(WEEKDAYS, RELATIVE_DAYS, GREGORIAN_MONTHS, HIJRI_MONTHS) ||
+      NUMERIC_DATE.test(tokens.map(({ key }) => key).join(' ')),
+    venue: hasPhrase(VENUE_WORDS, AT_HOME_PHRASES),
     host: hasPhrase(OPENING_VERBS, HOST_LABELS, KINSHIP_WORDS),
-    cardWording: hasPhrase(CARD_PHRASES, CELEBRATION_WORDS),
+    cardWording: hasPhrase(CARD_PHRASES),
+    celebration: hasPhrase(CELEBRATION_WORDS),
     time: hasPhrase(HOUR_MARKERS, DAY_PARTS),
   };
 }
 
-function sumCounterWeights(tokens: Token[]): number {
-  return findPhrases(tokens, COUNTER_PHRASES).reduce((sum, { value }) => sum + COUNTER_WEIGHTS[value], 0);
+/** Returns true if an occasion word begins a line, as in the title of a card, or follows a possessive 's. */
+function hasOccasionHeading(tokens: Token[]): boolean {
+  const words = tokens.filter(
+    ({ kind, key }) => kind !== 'symbol' && key !== 'the' && !CELEBRATION_WORDS.has(key),
+  );
+  return findPhrases(words, OCCASION_PHRASES).some(({ start, end, value }) => {
+    const nextKey = words[end]?.key ?? '';
+    // In زواج القاصرات the occasion is a topic; in زواج الشاب فلان it is an event.
+    const isTopic =
+      nextKey.startsWith('ال') &&
+      isFamilyOccasion(value) &&
+      !KINSHIP_WORDS.has(nextKey) &&
+      !HONORIFICS.has(nextKey);
+    return value !== 'unrelated' && !isTopic && (start === 0 || ['\n', 's'].includes(words[start - 1].key));
+  });
+}
+
+function hasPrimaryCue(tokens: Token[], cues: Cues): boolean {
+  // Banks and ministries write ندعوكم too, so a formula counts only with something to celebrate.
+  if (cues.formula || cues.welcome) return cues.occasion || cues.celebration;
+  return cues.occasion && (findPhrases(tokens, CARD_PHRASES).length > 1 || hasOccasionHeading(tokens));
+}
+
+function getWording(cues: Cues): keyof typeof COUNTER_WEIGHTS {
+  if (cues.formula && cues.familyOccasion) return 'familyFormula';
+  return cues.formula || cues.welcome ? 'invitingWording' : 'noInvitingWording';
+}
+
+/** Each phrase counts once, since a group chat repeats مبروك under a real invitation. */
+function sumCounterWeights(tokens: Token[], cues: Cues): number {
+  const weights = COUNTER_WEIGHTS[getWording(cues)];
+  const strengthsByKey = new Map(
+    findPhrases(tokens, COUNTER_PHRASES).map(({ start, value }) => [tokens[start].key, value]),
+  );
+  return [...strengthsByKey.values()].reduce((sum, strength) => sum + weights[strength], 0);
 }
 
 /**
  * Decides on the device whether the text of a screenshot may be sent to the server. It needs an occasion word or
- * an invitation formula, and enough further cues to outweigh the wording of adverts, receipts, news and replies.
+ * an invitation formula, and enough further cues to outweigh the wording of adverts, receipts, news and chat.
  */
 export function isLikelyInvitation(text: string): boolean {
-  const tokens = tokenizeText(text.replace(LINK_PATTERN, ' '));
+  const tokens = repairMisreadWords(tokenizeText(text.replace(LINK_PATTERN, ' ')));
   const cues = detectCues(tokens);
-  if (!cues.occasion && !cues.formula && !cues.welcome) return false;
+  if (!hasPrimaryCue(tokens, cues)) return false;
 
-  const presentCues = (Object.keys(cues) as Cue[]).filter((cue) => cues[cue]);
+  const presentCues = (Object.keys(cues) as (keyof Cues)[]).filter((cue) => cues[cue]);
   const score = presentCues.reduce((sum, cue) => sum + CUE_WEIGHTS[cue], 0);
-  return score - sumCounterWeights(tokens) >= MIN_SCORE;
+  return score - sumCounterWeights(tokens, cues) >= MIN_SCORE;
 }

@@ -1,8 +1,8 @@
 import { toLatinDigits } from '../text/digits';
+import { normalizeText } from '../text/normalizeText';
 import { DAY_PARTS, GREGORIAN_MONTHS, HIJRI_MONTHS, HOUR_MARKERS } from './vocabulary/calendarWords';
-import { findPhrases, matchPhrase } from './vocabulary/Lexicon';
+import { listLastKeys, mergeLexicons } from './vocabulary/Lexicon';
 import { LINK_PATTERN } from './vocabulary/linkPattern';
-import { tokenizeText } from './vocabulary/tokenizeText';
 
 /** A range of character offsets; `end` is exclusive. */
 interface TextRange {
@@ -14,6 +14,9 @@ interface TextRange {
 const MIN_SENSITIVE_DIGIT_COUNT = 7;
 /** Enough characters for the longest month name. */
 const CONTEXT_LENGTH = 20;
+
+const PRECEDING_KEYS = new Set([GREGORIAN_MONTHS, HIJRI_MONTHS, HOUR_MARKERS].flatMap(listLastKeys));
+const FOLLOWING_PHRASES = mergeLexicons([GREGORIAN_MONTHS, HIJRI_MONTHS, DAY_PARTS]);
 
 const GAP = '[ \\t\\u00a0\\u2009\\u202f\\p{Cf}]';
 const DAY = '(?:0?[1-9]|[12][0-9]|3[01])';
@@ -52,17 +55,18 @@ function findRanges(text: string, pattern: RegExp): TextRange[] {
 }
 
 function isAfterDateWord(text: string, offset: number): boolean {
-  const tokens = tokenizeText(text.slice(Math.max(0, offset - CONTEXT_LENGTH), offset));
-  return [GREGORIAN_MONTHS, HIJRI_MONTHS, HOUR_MARKERS].some((lexicon) =>
-    findPhrases<unknown>(tokens, lexicon).some(({ end }) => end === tokens.length),
-  );
+  const word =
+    text
+      .slice(Math.max(0, offset - CONTEXT_LENGTH), offset)
+      .trimEnd()
+      .split(/\s/)
+      .pop() ?? '';
+  return PRECEDING_KEYS.has(normalizeText(word));
 }
 
 function isBeforeDateWord(text: string, offset: number): boolean {
-  const tokens = tokenizeText(text.slice(offset, offset + CONTEXT_LENGTH).split('\n')[0]);
-  return [GREGORIAN_MONTHS, HIJRI_MONTHS, DAY_PARTS].some((lexicon) =>
-    matchPhrase<unknown>(tokens, 0, lexicon),
-  );
+  const word = /^ ?([\p{L}\p{M}]+)/u.exec(text.slice(offset, offset + CONTEXT_LENGTH))?.[1];
+  return word !== undefined && FOLLOWING_PHRASES.has(normalizeText(word));
 }
 
 /** Shrinks `range` to leave a year, day or hour that adjoins a number, as in "مارس 2027 0501234567". */

@@ -122,3 +122,10 @@ export function mergeLexicons(lexicons: Lexicon<unknown>[]): Lexicon<unknown> {
   }
   return mergedLexicon;
 }
+
+/** Returns the key of the last token of each phrase. */
+export function listLastKeys(lexicon: Lexicon<unknown>): string[] {
+  return [...lexicon].flatMap(([firstKey, phrases]) =>
+    phrases.map(({ remainingKeys }) => remainingKeys.at(-1) ?? firstKey),
+  );
+}

@@ -27,9 +27,9 @@ function combineWords(firstWords: string, secondWords: string): string {
 const RABI = "ربيع, rabi, rabi al, rabi al-, rabi' al-, rabi ul, rabiul";
 const JUMADA = 'جمادى, جماد, جمادة, jumada, jumada al, jumada al-';
 const DHU = "ذو, ذي, ذا, dhul, dhul-, dhu al, dhu al-, dhu'l, dhu'l-, zul, thul";
-const FIRST = 'الأول, الأولى, أول, أولى, awwal, awal, ula, i';
+const FIRST = 'الأول, الأولى, أول, أولى, awwal, awal, ula, i, 1';
 const SECOND =
-  'الثاني, الثانية, ثاني, ثانية, ثان, الآخر, الآخرة, آخر, آخرة, الأخير, thani, akhir, akhirah, ii';
+  'الثاني, الثانية, ثاني, ثانية, ثان, الآخر, الآخرة, آخر, آخرة, الأخير, thani, akhir, akhirah, ii, 2';
 
 export const HIJRI_MONTHS = createNumberedLexicon(1, [
   'محرم, المحرم, muharram',
@@ -67,7 +67,7 @@ export const RELATIVE_DAYS = createNumberedLexicon(
   [
     `اليوم, الليلة, هالليلة, هاليوم, هذا المساء, هالمسا, النهاردة, انهاردة, today, tonight, this evening,
      this afternoon`,
-    'غدا, غد, يوم الغد, مساء الغد, ليلة الغد, ظهر الغد, بكرة, بكرا, باكر, باجر, باچر, tomorrow, tmrw',
+    'غدا, غد, اليوم التالي, يوم الغد, مساء الغد, ليلة الغد, ظهر الغد, بكرة, بكرا, باكر, باجر, باچر, tomorrow, tmrw',
     `${combineWords('بعد, عقب', 'غد, غدا, الغد, بكرة, بكرا, باكر, باجر, باچر')}, day after tomorrow`,
   ],
   CONJUNCTION_PREFIXES,
@@ -79,7 +79,7 @@ export const HOUR_MARKERS = createPhraseSet(
 );
 
 export const DAY_PARTS = createLexicon({
-  morning: 'ص, صباحا, صباح, الصباح, الصبح, فجرا, الفجر, الضحى, am, a.m, morning',
+  morning: 'ص, صباحا, صباح, الصباح, الصبح, فجرا, الفجر, الضحى, قبل الظهر, am, a.m, morning',
   noon: 'ظهرا, ظهر, الظهر, الضهر, الظهيرة, noon',
   evening: `م, مساء, مساءا, مسا, المساء, المسا, بالمساء, عصرا, عصر, العصر, المغرب, pm, p.m, evening,
     afternoon`,

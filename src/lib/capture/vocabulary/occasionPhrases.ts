@@ -14,7 +14,8 @@ function listTitleWords(type: OccasionType): string {
 /** An `unrelated` phrase contains an occasion word in another sense; it wins as the longer match. */
 export const OCCASION_PHRASES = createLexicon<OccasionType | 'unrelated'>(
   {
-    wedding: `${listTitleWords('wedding')}, زواجي, زواجه, زواجها, زواجنا, زواجهما, زفافي, زفافه, زفافها, زفافنا,
+    wedding: `${listTitleWords('wedding')}, لحضور فرح, دعوة فرح, فرح ابني, فرح بنتي, فرح أخويا, فرح أختي,
+      زواجي, زواجه, زواجها, زواجنا, زواجهما, زفافي, زفافه, زفافها, زفافنا,
       زفافهما, زفافهم, عرسي, عرسه, عرسنا, إكليل, walima, waleema, walimah, valima, marriage of,
       marriage ceremony, getting married, tying the knot, tie the knot`,
     engagement: `${listTitleWords('engagement')}, ${AMBIGUOUS_ENGAGEMENT_WORD}, ملچة, ملجة, ملكتي, ملچتي, ملجتي,
@@ -28,7 +29,8 @@ export const OCCASION_PHRASES = createLexicon<OccasionType | 'unrelated'>(
       commencement`,
     dinner: `${listTitleWords('dinner')}, عشا, عشاكم, عشاك, عشاكن, عشانا, عشاءكم, عشاؤكم, عزومة, عزيمتي,
       عزيمتنا, تتعشون, تتعشى, تعشوا, تتعشوا, supper, banquet`,
-    other: `غداء, الغدا, غداكم, غداك, إفطار, فطور, فطوركم, ريوق, سحور, سحوركم, غبقة, غبقتنا, معايدة, تكريم, تقاعد,
+    other: `غداء, الغدا, غداكم, غداك, إفطار, فطور, فطوركم, ريوق, سحور, سحوركم, غبقة, غبقتنا, غبقته, غبقتها, اجتماعها, اجتماعنا, لقائها, لقائنا,
+       معايدة, تكريم, تقاعد,
       افتتاح, تدشين, غمرة, حناء, حنة, ليلة حنا, ليلة الحنا, جلوة, قرقيعان, عيد ميلاد, لقاء, ملتقى, اجتماع, توديع,
       وداع, أمسية, نزالة, lunch, brunch, breakfast, iftar, suhoor, ghabga, birthday, henna, mehndi, farewell,
       retirement, anniversary, housewarming, baby shower, bridal shower, gathering, opening, bbq,
@@ -39,9 +41,24 @@ export const OCCASION_PHRASES = createLexicon<OccasionType | 'unrelated'>(
   [...NOUN_PREFIXES, 'عال', 'حفل'],
 );
 
+/** Wording that implies an occasion without naming it. */
+export const OCCASION_HINTS = createLexicon(
+  {
+    wedding: `أفراح, عريس, عروس, عروسين, معرس, زفة, على كريمة, بارك الله لهما, بارك لهما, مودة ورحمة, فرحنا,
+      فرحي, العاقبة عندكم, فرحة العمر, marriage, bride, groom, together with their families`,
+    aqeeqah: `مولود, مولودة, مولوده, مولودنا, مولودتنا, مولودها, مولودتها, مولودته, مولودهم, مولودي, أسميناه,
+      أسميناها, سميناه, سميناها, newborn, baby boy, baby girl`,
+    graduation:
+      'خريج, خريجة, خريجين, خريجات, تخرجت, درجة الدكتوراه, درجة الماجستير, class of, graduated, graduate',
+    unrelated: `قاعة أفراح, قاعة الأفراح, صالة أفراح, صالة الأفراح, قصر الأفراح, للأفراح, دامت الأفراح,
+      قاعة العروس`,
+  },
+  NOUN_PREFIXES.filter((prefix) => prefix !== 'لل'),
+);
+
 /** Words for an event of no particular type. */
 export const CELEBRATION_WORDS = createPhraseSet(
-  `${OCCASION_PREFIX_WORDS.join(',')}, ${listTitleWords('other')}, احتفال, حفلنا, سهرة, استقبال, party, ceremony,
+  `${OCCASION_PREFIX_WORDS.join(',')}, ${listTitleWords('other')}, احتفال, حفلنا, سهرة, استقبال, فرحتنا, فرحتي, فرحة, party, ceremony,
    celebration, celebrate, reception, invitation`,
   NOUN_PREFIXES,
 );
