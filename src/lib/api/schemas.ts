@@ -7,6 +7,8 @@ import {
   type ApiErrorCode,
   COUNTRY_CODES,
   ENTRY_STATUSES,
+  IDEMPOTENCY_KEY_HEADER,
+  INSTALL_ID_HEADER,
   MAX_ENTRY_TEXT_LENGTH,
   PARSED_FIELDS,
 } from './constants';
@@ -25,6 +27,12 @@ const countryCodeSchema = createEnumSchema(COUNTRY_CODES);
 const tribeIdSchema = Type.String({ pattern: '^[a-z0-9-]{1,64}$' });
 const phoneSchema = Type.String({ maxLength: 32 });
 const entryTextSchema = Type.String({ minLength: 1, maxLength: MAX_ENTRY_TEXT_LENGTH });
+const opaqueIdSchema = Type.String({ pattern: '^[!-~]{1,128}$' });
+
+export const requestHeadersSchema = Type.Object({
+  [INSTALL_ID_HEADER]: Type.Optional(opaqueIdSchema),
+  [IDEMPOTENCY_KEY_HEADER]: Type.Optional(opaqueIdSchema),
+});
 
 export const apiErrorSchema = Type.Object({
   code: createEnumSchema(Object.keys(API_ERROR_STATUSES) as ApiErrorCode[]),

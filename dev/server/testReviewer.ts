@@ -1,0 +1,1 @@
+export const TEST_REVIEWER = { username: 'reviewer', password: 'mawajeeb-dev-password' };

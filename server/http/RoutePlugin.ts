@@ -1,0 +1,5 @@
+import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
+
+import type { AppDependencies } from '../AppDependencies';
+
+export type RoutePlugin = FastifyPluginAsyncTypebox<AppDependencies>;
