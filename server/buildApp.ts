@@ -8,6 +8,7 @@ import { scheduleCleanup } from './db/scheduleCleanup';
 import { entryRoutes } from './entries/entryRoutes';
 import { createLoggerOptions } from './http/createLoggerOptions';
 import { healthRoutes } from './http/healthRoutes';
+import { parseRoutes } from './http/parseRoutes';
 import { RequestError } from './http/RequestError';
 import { sendApiError } from './http/sendApiError';
 import { otpRoutes } from './otp/otpRoutes';
@@ -38,6 +39,7 @@ export async function buildApp(dependencies: AppDependencies): Promise<FastifyIn
     throw new RequestError('not_found');
   });
 
+  await app.register(parseRoutes, dependencies);
   await app.register(async (databaseScope) => {
     databaseScope.addHook('preHandler', () => database.ensureMigrated());
     await databaseScope.register(healthRoutes, dependencies);

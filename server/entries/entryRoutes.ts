@@ -33,7 +33,7 @@ export const entryRoutes: RoutePlugin = async (app, dependencies) => {
   app.post(
     '/entries',
     {
-      onRequest: requireToken('submit'),
+      preValidation: requireToken('submit'),
       schema: {
         headers: requestHeadersSchema,
         body: entryRequestSchema,
@@ -55,7 +55,7 @@ export const entryRoutes: RoutePlugin = async (app, dependencies) => {
 
   app.get(
     '/submissions',
-    { onRequest: requireToken('status'), schema: { response: { 200: Type.Array(submissionSchema) } } },
+    { preValidation: requireToken('status'), schema: { response: { 200: Type.Array(submissionSchema) } } },
     (request) => listSubmissions(database.orm, { phoneHash: request.user.sub }),
   );
 };
