@@ -3,6 +3,7 @@ import rateLimit from '@fastify/rate-limit';
 import Fastify, { type FastifyInstance } from 'fastify';
 
 import type { AppDependencies } from './AppDependencies';
+import { consoleRoutes } from './console/consoleRoutes';
 import { computeHmac } from './crypto/computeHmac';
 import { scheduleCleanup } from './db/scheduleCleanup';
 import { entryRoutes } from './entries/entryRoutes';
@@ -40,6 +41,7 @@ export async function buildApp(dependencies: AppDependencies): Promise<FastifyIn
   });
 
   await app.register(parseRoutes, dependencies);
+  await app.register(consoleRoutes, dependencies);
   await app.register(async (databaseScope) => {
     databaseScope.addHook('preHandler', () => database.ensureMigrated());
     await databaseScope.register(healthRoutes, dependencies);

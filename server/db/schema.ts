@@ -4,6 +4,7 @@ import {
   date,
   index,
   integer,
+  jsonb,
   pgEnum,
   pgTable,
   primaryKey,
@@ -12,6 +13,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
+import type { Session } from 'fastify';
 
 import { COUNTRY_CODES, ENTRY_STATUSES } from '../../src/lib/api/constants';
 
@@ -41,10 +43,8 @@ export const reviewers = pgTable('reviewers', {
 });
 
 export const reviewerSessions = pgTable('reviewer_sessions', {
-  idHash: text().primaryKey(),
-  username: text()
-    .notNull()
-    .references(() => reviewers.username),
+  id: text().primaryKey(),
+  data: jsonb().$type<Session>().notNull(),
   expiresAt: timestamp(WITH_TIME_ZONE).notNull(),
 });
 

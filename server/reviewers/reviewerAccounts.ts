@@ -1,5 +1,5 @@
 import { hash } from '@node-rs/argon2';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import type { Database } from '../db/Database';
 import { reviewers, reviewerSessions } from '../db/schema';
@@ -27,7 +27,9 @@ function setPasswordHash(database: Database, username: string, passwordHash: str
       .set({ passwordHash })
       .where(eq(reviewers.username, username));
     if (rowCount === 0) throw new Error(`No reviewer has username "${username}"`);
-    await transaction.delete(reviewerSessions).where(eq(reviewerSessions.username, username));
+    await transaction
+      .delete(reviewerSessions)
+      .where(sql`${reviewerSessions.data} ->> 'username' = ${username}`);
   });
 }
 

@@ -35,8 +35,8 @@ CREATE TABLE "quota_uses" (
 );
 --> statement-breakpoint
 CREATE TABLE "reviewer_sessions" (
-	"id_hash" text PRIMARY KEY NOT NULL,
-	"username" text NOT NULL,
+	"id" text PRIMARY KEY NOT NULL,
+	"data" jsonb NOT NULL,
 	"expires_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -55,7 +55,6 @@ CREATE TABLE "tribes" (
 ALTER TABLE "entries" ADD CONSTRAINT "entries_tribe_id_tribes_id_fk" FOREIGN KEY ("tribe_id") REFERENCES "public"."tribes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entries" ADD CONSTRAINT "entries_approved_by_reviewers_username_fk" FOREIGN KEY ("approved_by") REFERENCES "public"."reviewers"("username") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entries" ADD CONSTRAINT "entries_rejected_by_reviewers_username_fk" FOREIGN KEY ("rejected_by") REFERENCES "public"."reviewers"("username") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "reviewer_sessions" ADD CONSTRAINT "reviewer_sessions_username_reviewers_username_fk" FOREIGN KEY ("username") REFERENCES "public"."reviewers"("username") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "entries_one_pending" ON "entries" USING btree ("phone_hash","date") WHERE status = 'pending';--> statement-breakpoint
 CREATE UNIQUE INDEX "entries_idempotency" ON "entries" USING btree ("phone_hash","idempotency_key");--> statement-breakpoint
 CREATE INDEX "entries_calendar" ON "entries" USING btree ("tribe_id","date","id","family_names","city") WHERE status = 'approved';--> statement-breakpoint

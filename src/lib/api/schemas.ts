@@ -13,7 +13,7 @@ import {
   PARSED_FIELDS,
 } from './constants';
 
-function createEnumSchema<Value extends string>(values: readonly Value[]): TUnsafe<Value> {
+export function createEnumSchema<const Value extends string>(values: readonly Value[]): TUnsafe<Value> {
   return Type.Unsafe<Value>({ type: 'string', enum: values });
 }
 
