@@ -14,6 +14,10 @@ runMain(async () => {
   const database = openDatabase(config.databaseUrl);
   const app = await buildApp({ database, smsSender: createKannelSmsSender(config.kannel), config });
 
+  // A keep-alive connection that is busy when shutdown begins would otherwise stay open until the timeout.
+  app.addHook('onSend', async (_request, reply) => {
+    if (!app.server.listening) reply.header('connection', 'close');
+  });
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: false }, async ({ err, signal }) => {
     if (err) app.log.error({ err }, 'Shutting down after an uncaught error');
     else app.log.info({ signal }, 'Shutting down');

@@ -21,7 +21,7 @@ function createNullableSchema<Schema extends TSchema>(schema: Schema): TUnsafe<S
   return Type.Unsafe<Static<Schema> | null>({ ...schema, nullable: true });
 }
 
-const localDateSchema = Type.String({ format: 'date' });
+const localDateSchema = Type.String({ format: 'date', pattern: '^(19|2)' });
 const optionalTextSchema = createNullableSchema(Type.String());
 const countryCodeSchema = createEnumSchema(COUNTRY_CODES);
 const tribeIdSchema = Type.String({ pattern: '^[a-z0-9-]{1,64}$' });

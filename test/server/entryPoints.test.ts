@@ -1,0 +1,96 @@
+import { spawn, spawnSync } from 'node:child_process';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import path from 'node:path';
+import type { Readable } from 'node:stream';
+
+import { PHONE } from './support/apiRequests';
+import { createConsoleClient } from './support/createConsoleClient';
+import { listenOnLoopback } from './support/listenOnLoopback';
+import { setUpTestServer } from './support/setUpTestServer';
+import { TEST_ENVIRONMENT } from './support/testEnvironment';
+
+const server = setUpTestServer();
+
+function buildSpawnOptions(environment = {}) {
+  return {
+    cwd: path.join(__dirname, '../../server'),
+    env: { ...process.env, ...TEST_ENVIRONMENT, DATABASE_URL: server.databaseUrl, ...environment },
+    timeout: 50_000,
+  };
+}
+
+function runScript(scriptArguments: string[], environment = {}) {
+  return spawnSync(process.execPath, ['--import', 'tsx', ...scriptArguments], {
+    ...buildSpawnOptions(environment),
+    encoding: 'utf8',
+  });
+}
+
+function waitForOutput(stream: Readable, pattern: RegExp): Promise<string> {
+  return new Promise((resolve) => {
+    stream.on('data', (chunk) => {
+      const match = String(chunk).match(pattern);
+      if (match) resolve(match[0]);
+    });
+  });
+}
+
+describe('main.ts', () => {
+  it('exits and names an invalid variable', () => {
+    expect(runScript(['main.ts'], { SERVER_SECRET: 'short' })).toMatchObject({
+      status: 1,
+      stderr: expect.stringContaining('SERVER_SECRET'),
+    });
+  });
+
+  it('finishes a request in progress before it exits on SIGTERM', async () => {
+    const gateway = createServer().unref();
+    const environment = {
+      HOST: '127.0.0.1',
+      PORT: '0',
+      LOG_LEVEL: 'info',
+      KANNEL_URL: `http://127.0.0.1:${await listenOnLoopback(gateway)}`,
+    };
+    const child = spawn(process.execPath, ['--import', 'tsx', 'main.ts'], buildSpawnOptions(environment));
+    const exit = once(child, 'exit');
+    const origin = await waitForOutput(child.stdout, /http:\/\/127\.0\.0\.1:\d+/);
+    const response = fetch(`${origin}/otp/send`, {
+      method: 'POST',
+      headers: { 'content-type': 'application/json' },
+      body: JSON.stringify({ phoneE164: PHONE }),
+    });
+    const [, gatewayResponse] = await once(gateway, 'request');
+
+    child.kill('SIGTERM');
+    await waitForOutput(child.stdout, /Shutting down/);
+    gatewayResponse.writeHead(202).end();
+
+    expect((await response).status).toBe(200);
+    expect(await exit).toEqual([0, null]);
+  });
+});
+
+describe('reviewers/cli.ts', () => {
+  it('creates a reviewer who can sign in with the printed password', async () => {
+    const password = runScript(['reviewers/cli.ts', 'create', 'noura'])
+      .stdout.replace('Password for noura:', '')
+      .trim();
+    const client = await createConsoleClient(server);
+
+    const response = await client.submitForm('/console/sign-in', { username: 'noura', password });
+
+    expect(response.headers.location).toBe('/console');
+  });
+
+  it.each([
+    [['create'], 'Usage:'],
+    [['create', 'No Spaces'], 'must match'],
+    [['disable', 'unknown'], 'No reviewer has username "unknown"'],
+  ])('fails for the arguments %j', (commandArguments, expectedMessage) => {
+    expect(runScript(['reviewers/cli.ts', ...commandArguments])).toMatchObject({
+      status: 1,
+      stderr: expect.stringContaining(expectedMessage),
+    });
+  });
+});
