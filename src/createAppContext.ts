@@ -11,6 +11,7 @@ import type { AppContext } from '@/workflows/AppContext';
 import { createCaptureContext } from '@/workflows/capture/CaptureContext';
 import { getInstallId } from '@/workflows/installation';
 import { createNotificationContext } from '@/workflows/notifications/NotificationContext';
+import { createTribesContext } from '@/workflows/tribes/TribesContext';
 
 /** The defaults suit local data: it changes only through the app, and is available offline. */
 function createQueryClient({ logError }: Services): QueryClient {
@@ -44,6 +45,7 @@ export function createAppContext(services: Services): AppContext {
     installationStore,
     clockStore: createStore(() => ({ now: new Date() })),
     ...createNotificationContext(),
+    ...createTribesContext(database, services.keyValueStorage),
     ...createCaptureContext(database, services.keyValueStorage),
   };
 }

@@ -5,6 +5,7 @@ import type { Services } from '@/services/Services';
 import type { IncomingShare } from '@/services/SharingService';
 import { loadStoredState } from '@/workflows/loadStoredState';
 
+import { createFakePushService } from '../dev/createFakePushService';
 import { createBufferedEmitter } from './fakes/createBufferedEmitter';
 import { createFakeApi } from './fakes/createFakeApi';
 import { createFakeImageStore } from './fakes/createFakeImageStore';
@@ -34,18 +35,21 @@ export async function createTestServices() {
     },
     openDatabase: jest.fn(async () => connection),
     keyValueStorage: createFakeKeyValueStorage(),
+    tokenStorage: createFakeKeyValueStorage(),
     imageStore: createFakeImageStore(),
     notifications: createFakeNotificationService(),
     photoLibrary: createFakePhotoLibrary(),
     textRecognizer: createFakeTextRecognizer(),
     sharing,
     systemSettings: {
+      regionCode: 'SA',
       openAppSettings: jest.fn(async () => {}),
       openExactAlarmSettings: jest.fn(async () => {}),
       setAppearance: jest.fn(),
     },
     network,
     apiTransport: createFakeApi(network),
+    push: createFakePushService(),
     createUuid: (): string => randomUUID(),
     logError: jest.fn(),
   } satisfies Services;

@@ -14,6 +14,7 @@ import { openDeviceDatabase } from '@/services/device/openDeviceDatabase';
 import type { PermissionStatus } from '@/services/PermissionStatus';
 import type { Services } from '@/services/Services';
 
+import { createFakePushService, type FakePushService } from '../createFakePushService';
 import { getDevApiUrl } from '../getDevApiUrl';
 import { createPreviewImageStore } from './createPreviewImageStore';
 import { createPreviewSharingService, type PreviewSharingService } from './createPreviewSharingService';
@@ -26,6 +27,7 @@ export interface PreviewServices extends Services {
   photoLibrary: FakePhotoLibrary;
   network: FakeNetworkStatus;
   sharing: PreviewSharingService;
+  push: FakePushService;
 }
 
 /** A phone remembers a permission across launches, so the preview keeps it in localStorage. */
@@ -66,12 +68,14 @@ export function createPreviewServices(): PreviewServices {
         ? openDeviceDatabase()
         : Promise.reject(new Error('Simulated database failure')),
     keyValueStorage: AsyncStorage,
+    tokenStorage: AsyncStorage,
     imageStore: createPreviewImageStore(),
     notifications,
     photoLibrary,
     textRecognizer: createPreviewTextRecognizer(),
     sharing: createPreviewSharingService(),
     systemSettings: {
+      regionCode: navigator.language.split('-')[1] ?? null,
       openAppSettings: async () =>
         alert('A phone opens the system settings here. Use the dev controls instead.'),
       openExactAlarmSettings: null,
@@ -79,6 +83,7 @@ export function createPreviewServices(): PreviewServices {
     },
     network,
     apiTransport,
+    push: createFakePushService(),
     createUuid: randomUUID,
     logError: console.error,
   };

@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 
+import type { AppContext } from '@/workflows/AppContext';
+import { invalidateRemoteQueries } from '@/workflows/invalidateRemoteQueries';
 import { refreshApp, refreshAppWithRetries } from '@/workflows/refreshApp';
 
 import { useAppContext } from './useAppContext';
@@ -8,7 +10,13 @@ import { useClockUpdates } from './useClock';
 import { useForegroundEffect } from './useForegroundEffect';
 import { useNetworkUpdates } from './useNetworkStatus';
 
-/** Connects the app to the clock, the network, launch and foreground, and notification taps. Mount it once. */
+function subscribeToPushMessages(context: AppContext): (() => void) | undefined {
+  const { push, logError } = context.services;
+  push?.register().catch(logError);
+  return push?.onMessage(() => void invalidateRemoteQueries(context));
+}
+
+/** Connects the app to the clock, the network, launch and foreground, and notifications. Mount it once. */
 export function useAppLifecycle(): void {
   const context = useAppContext();
 
@@ -16,5 +24,6 @@ export function useAppLifecycle(): void {
   useNetworkUpdates(() => void refreshAppWithRetries(context));
   useForegroundEffect(() => void refreshApp(context));
   useEffect(() => void refreshAppWithRetries(context), [context]);
+  useEffect(() => subscribeToPushMessages(context), [context]);
   useEffect(() => context.services.notifications.subscribeToTaps((path) => router.navigate(path)), [context]);
 }

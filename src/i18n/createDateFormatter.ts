@@ -2,8 +2,8 @@ import type { TFunction } from 'i18next';
 
 import { type CalendarMonth, getCalendarMonth, getMonthDateRange } from '@/lib/date/calendarMonth';
 import { type CalendarSystem, getOtherCalendarSystem, toDateParts } from '@/lib/date/calendarSystem';
-import { countDaysBetween, getWeekdayIndex, type LocalDate } from '@/lib/date/localDate';
-import { type LocalTime, toClockTime } from '@/lib/date/localTime';
+import { countDaysBetween, getWeekdayIndex, type LocalDate, toLocalDate } from '@/lib/date/localDate';
+import { type LocalTime, toClockTime, toLocalTime } from '@/lib/date/localTime';
 import type { Locale } from '@/lib/settings/Preferences';
 
 import { CALENDAR_NAMES } from './calendarNames';
@@ -34,6 +34,8 @@ export interface DateFormatter {
   formatHijriDate(date: LocalDate): string;
   /** "Thursday 14 January, 6 Shaban" */
   formatDualDate(date: LocalDate): string;
+  /** "4:10 PM today" */
+  formatTimestamp(timestamp: number, today: LocalDate): string;
   /** "Tonight", "Tomorrow", "In 2 days", "3 days ago" */
   formatRelativeDay(date: LocalDate, today: LocalDate, startTime?: LocalTime | null): string;
 }
@@ -78,6 +80,15 @@ export function createDateFormatter(t: TFunction, locale: Locale): DateFormatter
       const firstLabel =
         first.year === last.year ? formatter.formatMonthName(first) : formatter.formatMonth(first);
       return t('date.range', { start: firstLabel, end: formatter.formatMonth(last) });
+    },
+
+    formatTimestamp(timestamp, today) {
+      const instant = new Date(timestamp);
+      const day = formatter.formatRelativeDay(toLocalDate(instant), today).toLowerCase();
+      return t('date.timestamp', {
+        day,
+        time: formatter.formatTime(toLocalTime(instant.getHours(), instant.getMinutes())),
+      });
     },
 
     formatRelativeDay(date, today, startTime) {

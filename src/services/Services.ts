@@ -6,6 +6,7 @@ import type { KeyValueStorage } from './KeyValueStorage';
 import type { NetworkStatus } from './NetworkStatus';
 import type { NotificationService } from './NotificationService';
 import type { PhotoLibrary } from './PhotoLibrary';
+import type { PushService } from './PushService';
 import type { SharingService } from './SharingService';
 import type { SystemSettings } from './SystemSettings';
 import type { TextRecognizer } from './TextRecognizer';
@@ -15,6 +16,8 @@ export interface Services {
   config: AppConfig;
   openDatabase(): Promise<DatabaseConnection>;
   keyValueStorage: KeyValueStorage;
+  /** Encrypted by the system. */
+  tokenStorage: KeyValueStorage;
   imageStore: ImageStore;
   notifications: NotificationService;
   photoLibrary: PhotoLibrary;
@@ -23,6 +26,7 @@ export interface Services {
   systemSettings: SystemSettings;
   network: NetworkStatus;
   apiTransport: ApiTransport;
+  push?: PushService;
   createUuid(): string;
   /** Records an error that the app has handled. */
   logError(error: unknown): void;

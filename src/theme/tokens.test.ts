@@ -30,23 +30,30 @@ const COLOR_PAIRS: ColorName[][] = [
   ['onPrimary', 'conflictBadge'],
 ];
 
-describe.each(Object.values(THEMES))('$colorScheme theme contrast', ({ colors, occasionColors }) => {
-  it.each(COLOR_PAIRS)('is sufficient for %s on %s', (text, background) => {
-    expect(getContrastRatio(colors[text], colors[background])).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
-  });
-
-  describe.each(OCCASION_TYPES)('%s', (occasionType) => {
-    const { card, tint, surface } = occasionColors[occasionType];
-
-    it.each(['onPrimary', 'cardAccent', 'cardTextMuted'] as const)(
-      'is sufficient for %s on the card',
-      (text) => {
-        expect(getContrastRatio(colors[text], card)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
-      },
-    );
-
-    it('is sufficient for the tint on its surface', () => {
-      expect(getContrastRatio(tint, surface)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+describe.each(Object.values(THEMES))(
+  '$colorScheme theme contrast',
+  ({ colors, occasionColors, densityColors }) => {
+    it.each(densityColors)('is sufficient for text on the density colour %s', (background) => {
+      expect(getContrastRatio(colors.text, background)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
     });
-  });
-});
+
+    it.each(COLOR_PAIRS)('is sufficient for %s on %s', (text, background) => {
+      expect(getContrastRatio(colors[text], colors[background])).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+    });
+
+    describe.each(OCCASION_TYPES)('%s', (occasionType) => {
+      const { card, tint, surface } = occasionColors[occasionType];
+
+      it.each(['onPrimary', 'cardAccent', 'cardTextMuted'] as const)(
+        'is sufficient for %s on the card',
+        (text) => {
+          expect(getContrastRatio(colors[text], card)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+        },
+      );
+
+      it('is sufficient for the tint on its surface', () => {
+        expect(getContrastRatio(tint, surface)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+      });
+    });
+  },
+);

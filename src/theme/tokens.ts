@@ -66,6 +66,8 @@ export interface Theme {
   colorScheme: ColorScheme;
   colors: Record<ColorName, string>;
   occasionColors: Record<OccasionType, OccasionColors>;
+  /** Backgrounds under `text` for one, two, three, and four or more weddings on a date. */
+  densityColors: string[];
   floatingShadow: string;
 }
 
@@ -81,6 +83,7 @@ export const THEMES: Record<ColorScheme, Theme> = {
       dinner: { card: '#6A4325', tint: '#6A4325', surface: '#F1EBE5' },
       other: { card: '#45535A', tint: '#45535A', surface: '#EAECED' },
     },
+    densityColors: ['#F7ECD3', '#F0DCAE', '#E6C683', '#D9AC52'],
     floatingShadow: '0 4px 12px rgba(15, 69, 82, 0.16)',
   },
   dark: {
@@ -94,6 +97,7 @@ export const THEMES: Record<ColorScheme, Theme> = {
       dinner: { card: '#6A4325', tint: '#E0B58C', surface: '#2E3736' },
       other: { card: '#45535A', tint: '#B4C3C9', surface: '#25383D' },
     },
+    densityColors: ['#38392B', '#4F472A', '#665526', '#7F631E'],
     floatingShadow: '0 4px 12px rgba(0, 0, 0, 0.45)',
   },
 };

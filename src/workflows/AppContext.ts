@@ -10,9 +10,10 @@ import type { Services } from '@/services/Services';
 
 import type { CaptureContext } from './capture/CaptureContext';
 import type { NotificationContext } from './notifications/NotificationContext';
+import type { TribesContext } from './tribes/TribesContext';
 
 /** The state of one running app. The screens and the background task share it. */
-export interface AppContext extends NotificationContext, CaptureContext {
+export interface AppContext extends NotificationContext, CaptureContext, TribesContext {
   services: Services;
   api: ApiClient;
   queryClient: QueryClient;

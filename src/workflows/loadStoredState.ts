@@ -7,7 +7,13 @@ import { loadEvents } from './events/eventCache';
 export function listPersistedStores(
   context: AppContext,
 ): Pick<PersistedStore<object>, 'loadState' | 'resetState'>[] {
-  return [context.preferencesStore, context.autoCaptureStore, context.installationStore];
+  return [
+    context.preferencesStore,
+    context.autoCaptureStore,
+    context.tribeSelectionStore,
+    context.submissionsStore,
+    context.installationStore,
+  ];
 }
 
 /** Loads what the screens and the other workflows need. It is safe to call again, also after a failure. */

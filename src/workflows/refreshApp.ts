@@ -2,6 +2,7 @@ import type { AppContext } from './AppContext';
 import { pruneCaptureJobs, scanScreenshots } from './capture/autoCapture';
 import { parseDrafts } from './capture/parseDrafts';
 import { processCaptureJobs } from './capture/processCaptureJobs';
+import { invalidateRemoteQueries } from './invalidateRemoteQueries';
 import { reconcileNotifications } from './notifications/reconcileNotifications';
 
 async function refreshCaptures(context: AppContext): Promise<void> {
@@ -12,7 +13,11 @@ async function refreshCaptures(context: AppContext): Promise<void> {
 
 /** Runs on foreground and on a background wake, after `loadStoredState`. It never rejects. */
 export async function refreshApp(context: AppContext): Promise<void> {
-  await Promise.all([reconcileNotifications(context), refreshCaptures(context)]);
+  await Promise.all([
+    reconcileNotifications(context),
+    refreshCaptures(context),
+    invalidateRemoteQueries(context),
+  ]);
 }
 
 /** Runs at launch and on reconnect, the two occasions that use up a draft's parse retries. It never rejects. */

@@ -8,6 +8,7 @@ export default function TabsLayout(): ReactNode {
     <Tabs tabBar={(tabBarProps) => <TabBar {...tabBarProps} />} screenOptions={{ headerShown: false }}>
       <Tabs.Screen name="index" />
       <Tabs.Screen name="calendar" />
+      <Tabs.Screen name="tribes" />
       <Tabs.Screen name="settings" />
     </Tabs>
   );

@@ -17,11 +17,17 @@ import { MonthPicker } from './MonthPicker';
 import { type PageStep, SwipePager } from './SwipePager';
 
 interface MonthCalendarProps extends MonthGridProps {
+  /** Shown instead of the days when the month's data is unavailable, so that they do not look free. */
+  gridReplacement?: ReactNode;
   onMonthChange(month: CalendarMonth): void;
 }
 
 /** A month grid with three ways to change the month: arrows, a swipe, and a picker behind the title. */
-export function MonthCalendar({ onMonthChange, ...gridProps }: MonthCalendarProps): ReactNode {
+export function MonthCalendar({
+  gridReplacement,
+  onMonthChange,
+  ...gridProps
+}: MonthCalendarProps): ReactNode {
   const { month, range } = gridProps;
   const { t, formatMonth, formatSpannedMonths } = useLocalizer();
   const chevrons = useChevrons();
@@ -72,12 +78,14 @@ export function MonthCalendar({ onMonthChange, ...gridProps }: MonthCalendarProp
           onComplete={() => setIsPickerOpen(false)}
         />
       ) : (
-        <>
-          <WeekdayLabels />
-          <SwipePager hasPreviousPage={hasPreviousMonth} hasNextPage={hasNextMonth} onStep={stepMonth}>
-            <MonthGrid {...gridProps} />
-          </SwipePager>
-        </>
+        gridReplacement || (
+          <>
+            <WeekdayLabels />
+            <SwipePager hasPreviousPage={hasPreviousMonth} hasNextPage={hasNextMonth} onStep={stepMonth}>
+              <MonthGrid {...gridProps} />
+            </SwipePager>
+          </>
+        )
       )}
     </View>
   );

@@ -11,6 +11,8 @@ import { InlineMessage } from './InlineMessage';
 
 export interface FieldProps {
   label?: string;
+  /** Leaves the label to screen readers. */
+  isLabelHidden?: boolean;
   error?: string;
   /** Highlights a value that the user should check. An error takes precedence. */
   warning?: string;
@@ -22,6 +24,7 @@ export interface FieldProps {
 /** Puts a label above a control and its message below. */
 export function Field({
   label,
+  isLabelHidden,
   error,
   warning,
   style,
@@ -40,7 +43,7 @@ export function Field({
 
   return (
     <View ref={containerRef} collapsable={false} style={[styles.field, style]}>
-      {label !== undefined && (
+      {label !== undefined && !isLabelHidden && (
         <AppText variant="captionStrong" color="textMuted">
           {label}
         </AppText>

@@ -15,7 +15,7 @@ interface PickerFieldProps extends FieldProps {
   value: string | null;
   /** Muted text after the value. */
   detail?: string | null;
-  placeholder: string;
+  placeholder?: string;
   onPress(): void;
 }
 

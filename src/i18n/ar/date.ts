@@ -8,6 +8,7 @@ export const date = {
   fullDate: '{{weekday}} {{day, digits}} {{month}} {{year, digits}}',
   hijriDate: '{{day, digits}} {{month}} {{year, digits}} هـ',
   dualDate: '{{gregorian}}، {{hijri}}',
+  timestamp: '{{day}} {{time}}',
   range: '{{start}} – {{end}}',
   today: 'اليوم',
   tonight: 'الليلة',

@@ -8,6 +8,7 @@ export const date = {
   fullDate: '{{weekday}} {{day, digits}} {{month}} {{year, digits}}',
   hijriDate: '{{day, digits}} {{month}} {{year, digits}} AH',
   dualDate: '{{gregorian}}, {{hijri}}',
+  timestamp: '{{time}} {{day}}',
   range: '{{start}} – {{end}}',
   today: 'Today',
   tonight: 'Tonight',

@@ -6,3 +6,4 @@ export { notifications, reminders } from './reminders';
 export { onboarding } from './onboarding';
 export { privacy, settings } from './settings';
 export { capture, captureGuide, paste, review } from './capture';
+export { network, registration, submissions, tribes, verification } from './tribes';

@@ -2,3 +2,8 @@
 export function isolateText(text: string): string {
   return `\u2068${text}\u2069`;
 }
+
+/** Wraps `text` in LRO and PDF. Groups of Arabic-Indic digits would otherwise be ordered from the right. */
+export function forceLeftToRight(text: string): string {
+  return `\u202D${text}\u202C`;
+}

@@ -11,6 +11,7 @@ import { createDevicePhotoLibrary } from './createDevicePhotoLibrary';
 import { createDeviceSharingService } from './createDeviceSharingService';
 import { createDeviceSystemSettings } from './createDeviceSystemSettings';
 import { createDeviceTextRecognizer } from './createDeviceTextRecognizer';
+import { createDeviceTokenStorage } from './createDeviceTokenStorage';
 import { openDeviceDatabase } from './openDeviceDatabase';
 
 export function createDeviceServices(apiUrl: string): Services {
@@ -22,6 +23,7 @@ export function createDeviceServices(apiUrl: string): Services {
     },
     openDatabase: openDeviceDatabase,
     keyValueStorage: AsyncStorage,
+    tokenStorage: createDeviceTokenStorage(),
     imageStore: createDeviceImageStore(),
     notifications: createDeviceNotificationService(),
     photoLibrary: createDevicePhotoLibrary(),

@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
+import { getLocales } from 'expo-localization';
 import { Appearance, Linking, Platform } from 'react-native';
 
 import type { SystemSettings } from '../SystemSettings';
@@ -17,6 +18,7 @@ export function createDeviceSystemSettings(): SystemSettings {
   const hasExactAlarmSettings = Platform.OS === 'android' && Platform.Version >= MIN_EXACT_ALARM_API_LEVEL;
 
   return {
+    regionCode: getLocales()[0].regionCode,
     openAppSettings: () => Linking.openSettings(),
     openExactAlarmSettings: hasExactAlarmSettings ? openExactAlarmSettings : null,
     setAppearance: (appearance) =>

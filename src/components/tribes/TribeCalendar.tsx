@@ -1,0 +1,93 @@
+import { router } from 'expo-router';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Gem from 'lucide-react-native/icons/gem';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useToday } from '@/hooks/useClock';
+import { useLocalizer } from '@/hooks/useLocalizer';
+import type { PublicEntry } from '@/lib/api/schemas';
+import { groupBy } from '@/lib/collection/groupBy';
+import { getCalendarMonth } from '@/lib/date/calendarMonth';
+import { getAllowedDateRange } from '@/lib/date/dateRange';
+import type { LocalDate } from '@/lib/date/localDate';
+import { selectDefaultDate } from '@/lib/event/calendarSelection';
+
+import type { DayAnnotation } from '../calendar/DayCell';
+import { MonthCalendarPanel } from '../calendar/MonthCalendar';
+import { Button } from '../ui/Button';
+import { ListRow } from '../ui/ListRow';
+import { Panel } from '../ui/Panel';
+import { SectionLabel } from '../ui/SectionLabel';
+import { Skeleton } from '../ui/Skeleton';
+import { EntryCountBadge } from './EntryCountBadge';
+
+function EntryList({ entries }: { entries: readonly PublicEntry[] }): ReactNode {
+  const { t } = useLocalizer();
+  return (
+    <Panel>
+      {entries.length === 0 && <ListRow icon={CalendarCheck} title={t('tribes.entryCount', { count: 0 })} />}
+      {entries.map(({ id, familyNames, city }) => (
+        <ListRow key={id} icon={Gem} title={familyNames} subtitle={city} />
+      ))}
+    </Panel>
+  );
+}
+
+interface TribeCalendarProps {
+  /** The entries of the selected month; undefined while they load. */
+  entries: readonly PublicEntry[] | undefined;
+  selectedDate: LocalDate;
+  onSelectDate(date: LocalDate): void;
+  /** Replaces the list of entries. */
+  failureView?: ReactNode;
+}
+
+export function TribeCalendar({
+  entries,
+  selectedDate,
+  onSelectDate,
+  failureView,
+}: TribeCalendarProps): ReactNode {
+  const { t, formatDualDate } = useLocalizer();
+  const today = useToday();
+  const entriesByDate = groupBy(entries ?? [], (entry) => entry.date);
+
+  const getAnnotation = (date: LocalDate): DayAnnotation | null => {
+    const count = entriesByDate.get(date)?.length;
+    return count
+      ? { marker: <EntryCountBadge count={count} />, description: t('tribes.entryCount', { count }) }
+      : null;
+  };
+
+  return (
+    <>
+      <MonthCalendarPanel
+        month={getCalendarMonth(selectedDate, 'gregorian')}
+        range={getAllowedDateRange(today)}
+        selectedDate={selectedDate}
+        hasSecondaryDay={false}
+        gridReplacement={failureView}
+        getAnnotation={getAnnotation}
+        onSelectDate={onSelectDate}
+        onMonthChange={(month) => onSelectDate(selectDefaultDate(month, [], today))}
+      />
+      {!failureView && (
+        <>
+          <View>
+            <SectionLabel>{formatDualDate(selectedDate)}</SectionLabel>
+            {entries ? (
+              <EntryList entries={entriesByDate.get(selectedDate) ?? []} />
+            ) : (
+              <Skeleton rowCount={1} />
+            )}
+          </View>
+          <Button
+            label={t('tribes.register')}
+            onPress={() => router.navigate({ pathname: '/tribes/register', params: { date: selectedDate } })}
+          />
+        </>
+      )}
+    </>
+  );
+}

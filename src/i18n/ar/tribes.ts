@@ -1,0 +1,101 @@
+export const network = {
+  offline: 'تعذّر الاتصال. تأكد من الإنترنت ثم حاول مجددًا.',
+  timeout: 'تأخر الرد. تأكد من الإنترنت ثم حاول مجددًا.',
+  serverError: 'حدث خلل عندنا. حاول بعد قليل.',
+  connectToView: 'اتصل بالإنترنت للعرض',
+  loadFailed: 'تعذّر التحميل',
+  cachedOffline: 'لا اتصال، وهذا آخر ما وصلنا.',
+  cachedFailure: 'تعذّر التحديث، وهذا آخر ما وصلنا.',
+  refresh: 'حدّث',
+  retryAfter_one: 'يلزم الانتظار دقيقة.',
+  retryAfter_two: 'يلزم الانتظار دقيقتين.',
+  retryAfter_few: 'يلزم الانتظار {{count, digits}} دقائق.',
+  retryAfter_many: 'يلزم الانتظار {{count, digits}} دقيقة.',
+  retryAfter_other: 'يلزم الانتظار {{count, digits}} دقيقة.',
+};
+
+export const tribes = {
+  title: 'زواجات القبيلة',
+  subtitle: 'اعرف الليالي المزدحمة قبل أن تحجز',
+  updatedAt: 'آخر تحديث {{time}}',
+  country: 'الدولة',
+  countries: { SA: 'السعودية', AE: 'الإمارات', KW: 'الكويت', QA: 'قطر', BH: 'البحرين', OM: 'عُمان' },
+  tribe: 'القبيلة',
+  tribePlaceholder: 'اختر القبيلة',
+  chooseTribe: 'اختر قبيلتك',
+  search: 'ابحث عن قبيلتك',
+  firstVisit: {
+    title: 'ليالي قبيلتك في تقويم واحد',
+    message: 'اعرف كم زواجًا في كل ليلة، وسجّل زواجك ليعرفه جماعتك.',
+  },
+  unlisted: {
+    title: 'لم تجد قبيلتك؟',
+    message: 'نعتذر، القائمة لم تكتمل بعد ونضيف إليها باستمرار.',
+    contact: 'نعتذر، ويسعدنا أن نضيفها. راسلنا على {{email, isolate}}',
+    write: 'راسلنا',
+  },
+  entryCount_zero: 'لا زواج معتمد في هذه الليلة',
+  entryCount_one: 'زواج واحد في هذه الليلة',
+  entryCount_two: 'زواجان في هذه الليلة',
+  entryCount_few: '{{count, digits}} زواجات في هذه الليلة',
+  entryCount_many: '{{count, digits}} زواجًا في هذه الليلة',
+  entryCount_other: '{{count, digits}} زواج في هذه الليلة',
+  register: 'سجّل زواجي',
+};
+
+export const registration = {
+  groomFamilyName: 'عائلة العريس',
+  brideFamilyName: 'عائلة العروس',
+  familyPlaceholder: 'اسم العائلة فقط',
+  city: 'المدينة',
+  phone: 'رقم الجوال',
+  phonePlaceholder: 'يصلك عليه رمز التأكيد',
+  publicFields: 'يظهر للجميع التاريخ واسما العائلتين والمدينة فقط، ولا يظهر رقمك.',
+  submit: 'أرسل للمراجعة',
+  done: {
+    title: 'وصلنا طلبك، وألف مبروك',
+    message: 'يظهر الزواج في تقويم القبيلة بعد أن يراجعه أحد موظفينا.',
+    action: 'تابع طلبك',
+  },
+  errors: {
+    familyNameRequired: 'اكتب اسم العائلة',
+    cityRequired: 'اكتب اسم المدينة',
+    tooLong: 'الاسم أطول من {{maxLength, digits}} حرفًا',
+    dateOutOfRange: 'اختر اليوم أو يومًا بعده',
+    phoneInvalid: 'اكتب رقم جوال خليجيًا صحيحًا، ومعه مفتاح الدولة إن كان من دولة أخرى',
+  },
+};
+
+export const verification = {
+  title: 'تأكيد رقم الجوال',
+  sendCode: 'أرسل رمز التأكيد',
+  prompt: 'أدخل الرمز المرسل إلى {{phone}}',
+  code: 'رمز التأكيد',
+  resend: 'أرسل رمزًا جديدًا',
+  resendAfter_one: 'يمكنك طلب رمز جديد بعد ثانية',
+  resendAfter_two: 'يمكنك طلب رمز جديد بعد ثانيتين',
+  resendAfter_few: 'يمكنك طلب رمز جديد بعد {{count, digits}} ثوانٍ',
+  resendAfter_many: 'يمكنك طلب رمز جديد بعد {{count, digits}} ثانية',
+  resendAfter_other: 'يمكنك طلب رمز جديد بعد {{count, digits}} ثانية',
+  attemptsLeft_one: 'بقيت لك محاولة واحدة',
+  attemptsLeft_two: 'بقيت لك محاولتان',
+  attemptsLeft_few: 'لديك {{count, digits}} محاولات',
+  attemptsLeft_many: 'لديك {{count, digits}} محاولة',
+  attemptsLeft_other: 'لديك {{count, digits}} محاولة',
+};
+
+export const submissions = {
+  title: 'طلباتي',
+  status: { pending: 'قيد المراجعة', approved: 'معتمد', rejected: 'مرفوض' },
+  reason: 'السبب: {{reason, isolate}}',
+  reviewNote: 'يراجع أحد موظفينا كل طلب قبل ظهوره في تقويم القبيلة.',
+  empty: {
+    title: 'لا طلبات بعد',
+    message: 'حين تسجّل زواجك تتابع طلبك هنا. وإن سجّلته من جوال آخر فاسترجعه برقمك.',
+    verified: 'لم نجد طلبات بالرقم الذي أكّدته. إن سجّلت برقم آخر فجرّبه.',
+  },
+  recover: 'استرجع طلباتي',
+  recoverOther: 'استرجع طلبات رقم آخر',
+  recoverHint: 'اكتب الرقم الذي سجّلت به، ونرسل إليه رمز تأكيد.',
+  expired: 'أكّد رقمك من جديد لنحدّث حالة طلباتك.',
+};
