@@ -1,7 +1,7 @@
 import { PARSED_FIELDS } from '../../src/lib/api/constants';
 import type { ParsedInvitation } from '../../src/lib/api/schemas';
 import { isFamilyOccasion } from '../../src/lib/capture/vocabulary/occasionPhrases';
-import type { Token } from '../../src/lib/capture/vocabulary/tokenizeText';
+import { type Token, tokenizeText } from '../../src/lib/capture/vocabulary/tokenizeText';
 import { MAX_HOST_COUNT, MAX_NAME_LENGTH, type OccasionType } from '../../src/lib/event/Event';
 import { type DateOptions, extractDate } from './date/extractDate';
 import { findDateMentions } from './date/findDateMentions';
@@ -10,6 +10,7 @@ import { extractNotes } from './extractNotes';
 import { extractOccasionType } from './extractOccasionType';
 import { extractHosts } from './names/extractHosts';
 import { extractSubjectName } from './names/extractSubjectName';
+import { hasPersonalWords } from './names/readName';
 import { splitConjunctions } from './names/splitConjunctions';
 import { prepareTokens } from './prepareTokens';
 import { extractTimes } from './time/extractTimes';
@@ -35,20 +36,27 @@ function limitName(name: Extraction<string | null>): Extraction<string | null> {
     : name;
 }
 
-function extractPeople(tokens: Token[], occasionType: OccasionType | null): People {
+function extractPeople(tokens: Token[], occasionType: OccasionType | null, isOcrText: boolean): People {
   const nameTokens = splitConjunctions(tokens);
   const hosts = extractHosts(nameTokens);
   const hostNames = [...new Set(hosts.value.map(({ text }) => text))];
   const validNames = hostNames.filter((name) => name.length <= MAX_NAME_LENGTH).slice(0, MAX_HOST_COUNT);
+  const subject = limitName(extractSubjectName(nameTokens, occasionType, hosts.value));
+  // Cards set the subject in calligraphy, which OCR often misreads.
+  const isMisread = isOcrText && subject.value !== null && !hasPersonalWords(tokenizeText(subject.value), 0);
   return {
-    subjectName: limitName(extractSubjectName(nameTokens, occasionType, hosts.value)),
+    subjectName: { ...subject, isUncertain: subject.isUncertain || isMisread },
     hosts: { value: validNames, isUncertain: hosts.isUncertain || validNames.length < hostNames.length },
   };
 }
 
 /** Reads an invitation's fields. A field that the text does not state is null, and a guess is flagged. */
-export function parseInvitation({ rawText, ...dateOptions }: ParserInput): ParsedInvitation {
-  const tokens = prepareTokens(rawText);
+export function parseInvitation({
+  rawText,
+  referenceDate,
+  isOcrText = false,
+}: ParserInput): ParsedInvitation {
+  const tokens = prepareTokens(rawText, isOcrText);
 
   // Each step hides what it has read, so that a number or a word is not read twice.
   const dateMentions = findDateMentions(tokens);
@@ -64,10 +72,10 @@ export function parseInvitation({ rawText, ...dateOptions }: ParserInput): Parse
   };
   const fields = {
     occasionType,
-    ...extractPeople(wordTokens, occasionType.value),
+    ...extractPeople(wordTokens, occasionType.value, isOcrText),
     venueName: limitName(extractVenueName(wordTokens)),
     venueMapUrl: extractVenueMapUrl(rawText),
-    date: extractDate(tokens, dateMentions, dateOptions),
+    date: extractDate(tokens, dateMentions, { referenceDate, isOcrText }),
     ...extractTimes(tokensWithoutDates, timeMentions, timeContext),
   };
   return {

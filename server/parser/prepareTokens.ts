@@ -45,9 +45,14 @@ function readCountdown(tokens: Token[], start: number): Span | null {
   return { start, end };
 }
 
+/** The OCR model covers the whole Arabic script, and writes Persian and Urdu forms of some letters. */
+function toArabicLetters(text: string): string {
+  return text.replace(/ی/g, 'ي').replace(/[کڪگ]/g, 'ك').replace(/[ھہۂ]/g, 'ه');
+}
+
 /** Tokenises `rawText` without the links, message headers and numbers that could be mistaken for a date. */
-export function prepareTokens(rawText: string): Token[] {
-  const text = redactSensitiveNumbers(rawText)
+export function prepareTokens(rawText: string, isOcrText: boolean): Token[] {
+  const text = redactSensitiveNumbers(isOcrText ? toArabicLetters(rawText) : rawText)
     .replace(LINK_PATTERN, MASK_CHARACTER)
     .replace(MESSAGE_HEADER, '')
     .replace(MISREAD_ZERO, '0')

@@ -97,9 +97,9 @@ export function findLastPhrase<Value>(
 export function joinTokens(tokens: Token[], { start, end }: Span): string {
   return tokens
     .slice(start, end)
-    .filter(({ kind }) => kind !== 'lineBreak')
     .map(({ text, hasLeadingSpace }) => (hasLeadingSpace ? ` ${text}` : text))
     .join('')
+    .replace(/\s+/g, ' ')
     .trim();
 }
 

@@ -1,5 +1,6 @@
 import type { Match } from '../../../src/lib/capture/vocabulary/Lexicon';
 import { CALENDAR_SYSTEMS, type CalendarSystem } from '../../../src/lib/date/calendarSystem';
+import type { WeekdayMention } from './findWeekdayMentions';
 
 /** One interpretation of a printed date. */
 export interface DateReading {
@@ -11,11 +12,18 @@ export interface DateReading {
   year: number | null;
   /** With a null `month`, the least number of months after the reference date. */
   monthOffset?: number;
+  hasMonthName?: boolean;
   isGuess?: boolean;
 }
 
 /** A printed date and its interpretations, most likely first. */
 export type DateMention = Match<DateReading[]>;
+
+/** What a text prints about the event's date. */
+export interface DateEvidence {
+  dates: DateMention[];
+  weekdays: WeekdayMention[];
+}
 
 /** Returns the calendar that a four-digit `year` belongs to, or null if it is not a year. */
 export function getYearSystem(year: number): CalendarSystem | null {

@@ -5,22 +5,18 @@ import type { Extraction } from '../Extraction';
 import { findInvitationStart } from '../findInvitationStart';
 import { selectEventMentions } from '../selectEventMentions';
 import { CORRECTION_PHRASES } from '../vocabulary/scheduleWords';
-import type { DateMention } from './DateMention';
-import { findWeekdayMentions, type WeekdayMention } from './findWeekdayMentions';
+import type { DateEvidence, DateMention } from './DateMention';
+import { findWeekdayMentions } from './findWeekdayMentions';
+import { guessMisreadDate } from './guessMisreadDate';
 import { interpretDateMentions } from './interpretDateMentions';
 import { reconcileDates } from './reconcileDates';
-import { reconcileOcrDates } from './reconcileOcrDates';
+import { isCredibleReading, reconcileOcrDates } from './reconcileOcrDates';
 import { resolveRelativeDate } from './resolveRelativeDate';
 
 export interface DateOptions {
   /** The day of capture, against which relative and year-less dates are resolved. */
   referenceDate: LocalDate;
   isOcrText?: boolean;
-}
-
-interface DateEvidence {
-  dates: DateMention[];
-  weekdays: WeekdayMention[];
 }
 
 function resolvePrintedDate(
@@ -32,7 +28,12 @@ function resolvePrintedDate(
   const hasMisreadMonth = dates.some(({ start, end }) =>
     tokens.slice(start, end).some(({ isRepaired }) => isRepaired),
   );
-  return isOcrText || hasMisreadMonth ? reconcileOcrDates(printedDates) : reconcileDates(printedDates);
+  if (!isOcrText && !hasMisreadMonth) return reconcileDates(printedDates);
+
+  const guess = printedDates.some(isCredibleReading)
+    ? null
+    : guessMisreadDate(tokens, { dates, weekdays }, referenceDate);
+  return guess === null ? reconcileOcrDates(printedDates) : { value: guess, isUncertain: true };
 }
 
 /** Resolves a message's weekday or بكرة if the only printed date, `dividerDate`, is above the message. */
@@ -57,12 +58,13 @@ export function extractDate(
 ): Extraction<LocalDate | null> {
   const { referenceDate, isOcrText = false } = options;
   const evidence = { dates: selectEventMentions(tokens, mentions), weekdays: findWeekdayMentions(tokens) };
-  if (evidence.dates.length === 0) {
+  const hasOnlyUnrelatedDates = mentions.length > 0 && evidence.dates.length === 0;
+  const date = hasOnlyUnrelatedDates ? null : resolvePrintedDate(tokens, evidence, options);
+  if (!date && evidence.dates.length === 0) {
     const { value, isUncertain } = resolveRelativeDate(tokens, evidence.weekdays, referenceDate);
     return { value, isUncertain: isUncertain || isOcrText || value === null };
   }
 
-  const date = resolvePrintedDate(tokens, evidence, options);
   if (!date) return { value: null, isUncertain: true };
   if (date.value <= referenceDate) {
     return { value: resolveDateBelowDivider(tokens, evidence, date.value) ?? date.value, isUncertain: true };

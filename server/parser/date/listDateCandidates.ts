@@ -13,7 +13,7 @@ export interface DateCandidate {
 }
 
 const MAX_PAST_DAY_COUNT = 60;
-const MAX_LEAD_DAY_COUNT = 365;
+export const MAX_LEAD_DAY_COUNT = 365;
 const MAX_SHORT_YEAR_DISTANCE = 3 * MAX_LEAD_DAY_COUNT;
 
 /** Returns true if an invitation captured on the reference date can be for `candidate`. */

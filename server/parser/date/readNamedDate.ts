@@ -103,6 +103,7 @@ export function readNamedDate(tokens: Token[], monthIndex: number): DateMention 
       day: day.value,
       month: month.value,
       year: year?.value ?? null,
+      hasMonthName: true,
     })),
   };
 }

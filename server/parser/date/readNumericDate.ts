@@ -79,9 +79,9 @@ export function readNumericDate(tokens: Token[], start: number): DateMention | n
     third &&
     createMention(tokens, { start, end: third.end, value: listFullReadings(first.value, second, third) });
   if (fullDate || !isYearlessDate(tokens, start, second)) return fullDate;
-  return createMention(tokens, {
-    start,
-    end: second.end,
-    value: listYearlessReadings(first.value, second.value),
-  });
+  const hasUnreadableYear = third?.separator === second.separator;
+  const value = listYearlessReadings(first.value, second.value).map((reading) =>
+    hasUnreadableYear ? { ...reading, isGuess: true } : reading,
+  );
+  return createMention(tokens, { start, end: second.end, value });
 }

@@ -2,7 +2,7 @@ import type { LocalDate } from '../../../src/lib/date/localDate';
 import type { Extraction } from '../Extraction';
 import { findBest } from '../findBest';
 import type { PrintedDate } from './interpretDateMentions';
-import { isPlausible } from './listDateCandidates';
+import { isPlausible, MAX_LEAD_DAY_COUNT } from './listDateCandidates';
 import { alignWithWeekday, countConfirmations, dropPastDates, isDoubtful } from './reconcileDates';
 
 function scoreAgreement(date: PrintedDate): number {
@@ -10,6 +10,18 @@ function scoreAgreement(date: PrintedDate): number {
     Number(date.isConfirmedByOtherCalendar) * 8 +
     Number(isPlausible(date)) * 4 +
     Number(date.isConfirmedByWeekday) * 2
+  );
+}
+
+/** Returns true if nothing shows that the digits of `date` are misread. An old card can have a past date. */
+export function isCredibleReading(date: PrintedDate): boolean {
+  if (date.isConfirmedByOtherCalendar) return true;
+  const fitsWeekday =
+    date.weekday === null || date.isConfirmedByWeekday || alignWithWeekday(date) !== date.date;
+  return (
+    fitsWeekday &&
+    (!date.isGuess || (date.hasYear && date.isConfirmedByWeekday)) &&
+    Math.abs(date.leadDayCount) <= MAX_LEAD_DAY_COUNT
   );
 }
 

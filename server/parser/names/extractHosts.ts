@@ -6,31 +6,11 @@ import {
 import { findPhrases, matchPhrase, type Span } from '../../../src/lib/capture/vocabulary/Lexicon';
 import type { Token } from '../../../src/lib/capture/vocabulary/tokenizeText';
 import type { Extraction } from '../Extraction';
-import {
-  findLastPhrase,
-  getKey,
-  getKind,
-  getLine,
-  isLatinWord,
-  isLineEnd,
-  isLineStart,
-  MAX_SEARCH_DISTANCE,
-  skipSeparators,
-  skipWhile,
-} from '../tokens';
-import { CONJUNCTIONS, ORGANIZATION_WORDS } from '../vocabulary/stopWords';
+import { getKind, getLine, isLatinWord, MAX_SEARCH_DISTANCE, skipSeparators } from '../tokens';
+import { SIGNATURE_WORDS } from '../vocabulary/nameWords';
+import { isPersonOrOrganization, readHostsBeforeVerb } from './readHostsBeforeVerb';
 import type { Name } from './readName';
 import { readNameList } from './readNameList';
-
-const CLAUSE_ENDS = [',', '،', '!', '\n'];
-
-function isPersonOrOrganization(tokens: Token[], name: Name): boolean {
-  return (
-    name.isPersonal ||
-    isLatinWord(tokens, name.start) ||
-    matchPhrase(tokens, name.start, ORGANIZATION_WORDS) !== null
-  );
-}
 
 /** Reads the names that follow `phrase` on its line, or that fill the next line. */
 function readNamesAfter(tokens: Token[], phrase: Span): Name[] {
@@ -64,40 +44,6 @@ function readHostsBetweenVerbs(tokens: Token[], openingVerb: Span, invitationVer
   return readNameList(tokens, laterLines).names.filter(({ isPersonal }) => isPersonal);
 }
 
-/** Reads the lines of names that end at `verb`, as in فلان يتشرف بدعوتكم and "Bilal & Amina invite you". */
-function readHostLinesBeforeVerb(tokens: Token[], verb: Span): Name[] {
-  let hosts: Name[] = [];
-  let { start } = getLine(tokens, verb.start);
-  while (start >= 0 && verb.start - start < MAX_SEARCH_DISTANCE) {
-    const { names, isComplete } = readNameList(tokens, { start, end: verb.start });
-    // Any capitalised English line looks like a name, so only the nearest one, or a pair, counts without a title.
-    const isJoined =
-      hosts.length === 0 || findLastPhrase(tokens, { start, end: hosts[0].start }, CONJUNCTIONS) !== null;
-    const isHost = (name: Name): boolean =>
-      isJoined && hosts.length < 2 ? isPersonOrOrganization(tokens, name) : name.isPersonal;
-    if (!isComplete || (names.length > 0 && !isHost(names[0]))) break;
-    hosts = names;
-    if (
-      hosts.length > 0 &&
-      !isLineStart(tokens, verb.start) &&
-      !isLineEnd(tokens, hosts[hosts.length - 1].end)
-    )
-      break;
-    start = start > 0 ? getLine(tokens, start - 1).start : -1;
-  }
-  return hosts;
-}
-
-/** An opening phrase can precede the hosts on their line, as in "With joy, Bilal and Amina invite you". */
-function readHostsBeforeVerb(tokens: Token[], verb: Span): Name[] {
-  const hosts = readHostLinesBeforeVerb(tokens, verb);
-  if (hosts.length > 0) return hosts;
-  const start =
-    skipWhile(verb.start, -1, (index) => index >= 0 && !CLAUSE_ENDS.includes(getKey(tokens, index))) + 1;
-  const { names, isComplete } = readNameList(tokens, { start, end: verb.start });
-  return isComplete ? names.filter((name) => isPersonOrOrganization(tokens, name)) : [];
-}
-
 /** الداعي: فلان, with any further hosts on the following lines. */
 function readLabelledHosts(tokens: Token[], label: Span): Name[] {
   const firstLineCount = readNamesAfter(tokens, label).length;
@@ -107,6 +53,18 @@ function readLabelledHosts(tokens: Token[], label: Span): Name[] {
   });
   const otherIndex = names.findIndex((name, index) => index >= firstLineCount && !name.isPersonal);
   return otherIndex === -1 ? names : names.slice(0, otherIndex);
+}
+
+/** Guesses that a family or a kunya alone on the last line signs the invitation. */
+function readSignature(tokens: Token[]): Extraction<Name[]> {
+  const line = getLine(tokens, tokens.length);
+  const { names, isComplete } = readNameList(tokens, line);
+  const isSignature =
+    line.start > 0 &&
+    isComplete &&
+    names.length > 0 &&
+    matchPhrase(tokens, names[0].start, SIGNATURE_WORDS) !== null;
+  return { value: isSignature ? names : [], isUncertain: isSignature };
 }
 
 /** Returns the hosts of the first of `phrases` that has any. */
@@ -137,16 +95,15 @@ export function extractHosts(tokens: Token[]): Extraction<Name[]> {
     ) ??
     findHosts(verbs, readKnownNamesAfter) ??
     findHosts([...openingVerbs, ...verbs], (verb) => readHostsBeforeVerb(tokens, verb)) ??
-    findHosts(labels, readKnownNamesAfter) ??
-    [];
+    findHosts(labels, readKnownNamesAfter);
+  if (!hosts) return readSignature(tokens);
+
   // A bilingual card repeats its hosts in the other script.
   const value = hosts.filter(
     ({ end }) => isLatinWord(tokens, end - 1) === isLatinWord(tokens, hosts[0].end - 1),
   );
   return {
     value,
-    isUncertain:
-      hosts.length > 0 &&
-      hosts.every((name) => !isPersonOrOrganization(tokens, name) && name.end - name.start === 1),
+    isUncertain: hosts.every((name) => !isPersonOrOrganization(tokens, name) && name.end - name.start === 1),
   };
 }

@@ -12,7 +12,7 @@ import type { Token } from '../../../src/lib/capture/vocabulary/tokenizeText';
 import { VENUE_WORDS } from '../../../src/lib/capture/vocabulary/venueWords';
 import { isClauseStart } from '../isClauseStart';
 import { getKey, getKind, isCapitalized, isLatinWord, joinTokens, skipSeparators } from '../tokens';
-import { GIVEN_NAMES } from '../vocabulary/givenNames';
+import { AMBIGUOUS_NAMES, GIVEN_NAMES } from '../vocabulary/givenNames';
 import {
   NAME_CONNECTORS,
   NAME_LIST_FILLERS,
@@ -53,7 +53,7 @@ function isFamilyWord(tokens: Token[], index: number): boolean {
 
 function isNameWord(tokens: Token[], index: number): boolean {
   if (getKind(tokens, index) !== 'word') return false;
-  if (isFamilyWord(tokens, index)) return true;
+  if (isFamilyWord(tokens, index) || matchPhrase(tokens, index, AMBIGUOUS_NAMES)) return true;
   if (isLatinWord(tokens, index) && !isCapitalized(tokens, index))
     return matchPhrase(tokens, index, NAME_CONNECTORS) !== null;
   if (matchPhrase(tokens, index, WEEKDAYS)) {
@@ -112,7 +112,7 @@ function readNamePrefix(tokens: Token[], start: number): { end: number; text: st
   return { end, text };
 }
 
-function hasPersonalWords(tokens: Token[], start: number): boolean {
+export function hasPersonalWords(tokens: Token[], start: number): boolean {
   return (
     matchPhrase(tokens, start, GIVEN_NAMES) !== null ||
     getKey(tokens, start).startsWith('عبد') ||

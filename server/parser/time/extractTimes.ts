@@ -9,6 +9,7 @@ import { findLastPhrase, getLine, isLineStart, isWholeLine, maskSpans } from '..
 import { DAY_PART_HINTS, TIME_LABELS } from '../vocabulary/scheduleWords';
 import { dropTimestamps } from './dropTimestamps';
 import type { TimeMention } from './findTimeMentions';
+import type { Clock } from './readClock';
 import { formatMinute, isUnambiguous, resolveEndMinute, resolveStartMinute } from './resolveClock';
 
 interface LabelledTime extends TimeMention {
@@ -57,13 +58,19 @@ function extractEndTime(times: LabelledTime[], start: LabelledTime, startMinute:
   return endMinute === startMinute ? null : formatMinute(endMinute);
 }
 
+/** Times such as 7:01 and 0:40 م are more likely a misreading or a timestamp than the time of an event. */
+function isUnusual({ hour, minute }: Clock): boolean {
+  return minute % 5 !== 0 || hour === 0;
+}
+
 /** The start is the reception, not the zaffa or the dinner. A bare hour is in the evening. */
 export function extractTimes(tokens: Token[], mentions: TimeMention[], context: TimeContext): Times {
   const times = labelTimes(tokens, selectEventMentions(tokens, dropTimestamps(tokens, mentions)));
   const start = findBest(times, ({ label }) => (label === 'end' ? -Infinity : LABEL_PRIORITIES[label]));
   const isProgrammeItem = start?.label === 'programme' && context.isFamilyOccasion;
   if (!start || (isProgrammeItem && context.hasPrayerTime)) {
-    return { startTime: { value: null, isUncertain: context.hasPrayerTime }, endTime: NO_VALUE };
+    const isUncertain = context.hasPrayerTime || tokens.some(({ key }) => key === 'الساعه');
+    return { startTime: { value: null, isUncertain }, endTime: NO_VALUE };
   }
 
   const hints = findPhrases(maskSpans(tokens, mentions), DAY_PART_HINTS);
@@ -73,9 +80,11 @@ export function extractTimes(tokens: Token[], mentions: TimeMention[], context: 
     isUnambiguous(start.clock) ||
     (start.endClock !== null && isUnambiguous(start.endClock)) ||
     (hint !== undefined && start.clock.hour !== 12);
+  const isGuess =
+    !isHalfDayKnown || [start.clock, start.endClock].some((clock) => clock !== null && isUnusual(clock));
   const endTime = extractEndTime(times, start, startMinute);
   return {
-    startTime: { value: formatMinute(startMinute), isUncertain: !isHalfDayKnown || isProgrammeItem },
-    endTime: { value: endTime, isUncertain: endTime !== null && !isHalfDayKnown },
+    startTime: { value: formatMinute(startMinute), isUncertain: isGuess || isProgrammeItem },
+    endTime: { value: endTime, isUncertain: endTime !== null && isGuess },
   };
 }

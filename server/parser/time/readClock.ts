@@ -90,7 +90,7 @@ function isAfterPreposition(tokens: Token[], hour: Span): boolean {
   const isEnglish = !/^[ء-ي]/.test(getKey(tokens, hour.start - 1));
   const isAddress =
     getKind(tokens, hour.end) === 'word' && /^[A-Z]|^(?:st|nd|rd|th)$/.test(tokens[hour.end].text);
-  return isEnglish && !isAddress;
+  return isEnglish ? !isAddress : getKey(tokens, hour.start - 1) === 'عند' && isLineEnd(tokens, hour.end);
 }
 
 /** In بين الساعة 7 و 9, the conjunction joins two hours rather than an hour and its minutes. */

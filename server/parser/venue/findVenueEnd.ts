@@ -10,6 +10,11 @@ import { CITY_PHRASES } from '../vocabulary/stopWords';
 const MAX_VENUE_TOKEN_COUNT = 10;
 const ENGLISH_CONNECTORS = ['of', 'the', 'and', 'al', 'el', 'bin', 'de', '&'];
 
+/** Returns true if the noun at `index` has the article or a possessive suffix, so that no name can follow it. */
+export function isDefinite(tokens: Token[], index: number): boolean {
+  return /^[بف]?ال|(?:نا|ي|ته)$/.test(getKey(tokens, index));
+}
+
 function isEnglishNameContinued(tokens: Token[], index: number): boolean {
   if (!tokens[index].hasLeadingSpace || matchPhrase(tokens, index, VENUE_WORDS)) return true;
   if (ENGLISH_CONNECTORS.includes(tokens[index].key))
@@ -19,12 +24,14 @@ function isEnglishNameContinued(tokens: Token[], index: number): boolean {
 
 function isArabicNameContinued(tokens: Token[], index: number, start: number): boolean {
   const { key } = tokens[index];
+  const isSoleName = index === start + 1 && isLineEnd(tokens, index + 1) && !isDefinite(tokens, start);
+  if (isSoleName && matchPhrase(tokens, start, VENUE_WORDS)?.value === 'hall') return true;
   if (isClauseStart(tokens, index) || key === 'و') return false;
   // The conjunction is part of the name in للاحتفالات والمؤتمرات and ألف ليلة وليلة.
   if (hasAttachedConjunction(tokens, index)) {
     return (
       (key.startsWith('وال') && getKey(tokens, index - 1).startsWith('لل')) ||
-      (isLineEnd(tokens, index + 1) && (index === start + 1 || key.slice(1) === getKey(tokens, index - 1)))
+      key.slice(1) === getKey(tokens, index - 1)
     );
   }
   // A noun with the article, as in المزرعة, takes only adjectives.

@@ -21,7 +21,7 @@ import {
   VENUE_POSSESSIONS,
   VENUE_PREPOSITIONS,
 } from '../vocabulary/venuePhrases';
-import { findVenueEnd } from './findVenueEnd';
+import { findVenueEnd, isDefinite } from './findVenueEnd';
 
 /** From the least to the most reliable. */
 export const VENUE_SOURCES = [
@@ -73,8 +73,8 @@ function readLabelledVenue(tokens: Token[], index: number): Venue | null {
 /** Returns the end of a name that a quotation mark or a line break separates from its venue word. */
 function findDetachedNameEnd(tokens: Token[], wordIndex: number): number {
   const start = skipSeparators(tokens, wordIndex + 1);
-  const isIndefinite = !/^[بف]?ال|(?:نا|ي|ته)$/.test(getKey(tokens, wordIndex));
-  const isDetached = isIndefinite && start === wordIndex + 2 && canStartVenue(tokens, start);
+  const isDetached =
+    !isDefinite(tokens, wordIndex) && start === wordIndex + 2 && canStartVenue(tokens, start);
   return isDetached ? findVenueEnd(tokens, start) : wordIndex + 1;
 }
 

@@ -20,3 +20,6 @@ export const GIVEN_NAMES = createPhraseSet(
    شوق, شمة, شذى, صفاء, عائشة, عبير, عهود, علياء, عالية, غادة, غدير, غلا, غالية, غيداء, فاطمة, فرح, فجر, فريدة, ندى, نجلاء,
    نجود, نهى, نوال, وجدان, وعد, وفاء, وضحى, يارا, ياسمين`,
 );
+
+/** Given and family names that are also in a list of words that end a name. */
+export const AMBIGUOUS_NAMES = createPhraseSet('خلف, بالحارث, بالحمر, بالعبيد, مكرم, مبروك بن');

@@ -6,6 +6,8 @@ export const RELATION_WORDS = createPhraseSet(
    والدة, والد, family of, the family of, the families of`,
 );
 
+export const SIGNATURE_WORDS = createPhraseSet('عائلة, أسرة, أبناء, أبو, بو, أم');
+
 /** The word after one of these always belongs to the name. */
 export const NAME_CONNECTORS = createPhraseSet(
   'بن, ابن, بنت, أبو, أبي, بو, أم, آل, عبد, بني, bin, bint, ibn, abu, umm, um, al, el',

@@ -21,14 +21,16 @@ const FOLLOWING_PHRASES = mergeLexicons([GREGORIAN_MONTHS, HIJRI_MONTHS, DAY_PAR
 const GAP = '[ \\t\\u00a0\\u2009\\u202f\\p{Cf}]';
 const DAY = '(?:0?[1-9]|[12][0-9]|3[01])';
 const YEAR = '(?:14|20)[0-9]{2}';
-const DATE_SEPARATOR = `(?:${GAP}{0,3}[-–.]${GAP}{0,3}|${GAP}{1,3})`;
+const DATE_SEPARATOR = `${GAP}{0,3}[-–.]${GAP}{0,3}`;
 
 /** Dates and times whose digits could otherwise be taken for part of a phone number. */
 const DATE_AND_TIME_FORMATS = [
   `${DAY}${DATE_SEPARATOR}${DAY}${DATE_SEPARATOR}${YEAR}`,
   `${YEAR}${DATE_SEPARATOR}${DAY}${DATE_SEPARATOR}${DAY}`,
+  `(?<![0-9] )(?:${DAY} ${DAY} ${YEAR}|${YEAR} ${DAY} ${DAY})`,
   `${YEAR} ?[-–] ?${YEAR}(?![-–][0-9])`,
   `(?<![0-9][-.])[0-9]{1,2}[-.]${DAY}[-.][0-9]{1,4}(?![-.][0-9])`,
+  `(?<![0-9][-.])[12][0-9]{3}[-.]${DAY}[-.]${DAY}(?![-.][0-9])`,
   `[0-9]{1,4}(?:${GAP}{0,3}[/\\\\]${GAP}{0,3}(?:${YEAR}|[0-9]{1,2})){1,2}`,
   '[0-9]{1,2}:[0-9]{2}',
   '(?<![0-9]\\.)[0-9]{1,2}\\.[0-5][05](?!\\.[0-9])',
@@ -56,12 +58,11 @@ function findRanges(text: string, pattern: RegExp): TextRange[] {
 
 function isAfterDateWord(text: string, offset: number): boolean {
   const word =
-    text
-      .slice(Math.max(0, offset - CONTEXT_LENGTH), offset)
+    normalizeText(text.slice(Math.max(0, offset - CONTEXT_LENGTH), offset))
       .trimEnd()
       .split(/\s/)
       .pop() ?? '';
-  return PRECEDING_KEYS.has(normalizeText(word));
+  return PRECEDING_KEYS.has(word);
 }
 
 function isBeforeDateWord(text: string, offset: number): boolean {
@@ -72,8 +73,8 @@ function isBeforeDateWord(text: string, offset: number): boolean {
 /** Shrinks `range` to leave a year, day or hour that adjoins a number, as in "مارس 2027 0501234567". */
 function excludeDateParts(text: string, { start, end }: TextRange): TextRange {
   const digitGroups = text.slice(start, end);
-  const leadingPart = /^(?:(?:14|20)[0-9]{2}|[1-9][0-9]?) /.exec(digitGroups)?.[0];
-  const trailingPart = / [0-9]{1,2}$/.exec(digitGroups)?.[0];
+  const leadingPart = /^(?:(?:14|20)[0-9]{2}|[1-9][0-9]?)[\s\p{Cf}]/u.exec(digitGroups)?.[0];
+  const trailingPart = /\s[0-9]{1,2}$/.exec(digitGroups)?.[0];
   return {
     start: leadingPart && isAfterDateWord(text, start) ? start + leadingPart.length : start,
     end: trailingPart && isBeforeDateWord(text, end) ? end - trailingPart.length : end,

@@ -6,7 +6,7 @@ export const WELCOME_PHRASES = createPhraseSet(
    نتشرف, أتشرف, تشرفونا, تشرفنا, شرفونا, تنورونا, نورونا, مستنيينكم, حضوركم, بحضوركم, حضوركن, بحضوركن, حضورك,
    بحضورك, وجودكم, بوجودكم, المعزومين, أنتي معزومة, أنت معزومة, تراك معزومة, العاقبة عندكم,
    لازم تجون, لازم تجي, لا تتأخرون, فرحتنا, أفراح, الداعي, الداعون, الداعية, لكم عزيمة, دعوة زفاف, دعوة زواج,
-   دعوة خطوبة, دعوة عشاء, دعوة تخرج, دعوة عقد قران, wedding invitation, rsvp,
+   دعوة خطوبة, دعوة عشاء, دعوة تخرج, دعوة عقد قران, wedding invitation, are getting married, we're getting married, rsvp,
    your presence, see you there, together with their families, come over, please come, hope you can,
    would love to, all welcome`,
   CONJUNCTION_PREFIXES,
@@ -15,7 +15,8 @@ export const WELCOME_PHRASES = createPhraseSet(
 /** The set phrases of a printed card. */
 export const CARD_PHRASES = createPhraseSet(
   `بمشيئة الله, بإذن الله, وذلك, الموافق, بارك الله لهما, مودة ورحمة, بسم الله, اصطحاب الأطفال, جنة الأطفال, الزفة,
-   god willing, dress code, العاقبة عندكم, العقبى لكم, عقبال عندكم, دامت دياركم, &`,
+   يتشرف, تتشرف, بكل الحب, بكل الود, في تمام, المكان:, god willing,
+   dress code, العاقبة عندكم, العقبى لكم, عقبال عندكم, دامت دياركم, &`,
   CONJUNCTION_PREFIXES,
 );
 

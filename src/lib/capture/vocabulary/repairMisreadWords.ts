@@ -8,6 +8,7 @@ import {
 } from './calendarWords';
 import { CARD_PHRASES, WELCOME_PHRASES } from './filterPhrases';
 import { INVITATION_VERBS, KINSHIP_WORDS, OPENING_VERBS } from './invitationPhrases';
+import { isOneEditApart } from './isOneEditApart';
 import { createPhraseSet, mergeLexicons } from './Lexicon';
 import { OCCASION_PHRASES } from './occasionPhrases';
 import { type Token, tokenizeText } from './tokenizeText';
@@ -28,7 +29,7 @@ function listKeys(words: string): string[] {
 const DAY_NUMBER = /^[0-9]{1,2}$/;
 const YEAR_NUMBER = /^[0-9]{3,5}$/;
 const MONTH_ORDINAL_KEYS = listKeys('الأول الأولى الآخر الآخرة الثاني الثانية');
-const WEEKDAY_CONTEXT_KEYS = listKeys('يوم مساء');
+const WEEKDAY_CONTEXT_KEYS = listKeys('يوم بوم مساء');
 const OCCASION_CONTEXT_KEYS = listKeys('حفل لحفل لحضور دعوة طعام بمناسبة');
 
 const REPAIR_RULES: RepairRule[] = [
@@ -66,6 +67,8 @@ const REPAIR_RULES: RepairRule[] = [
     keys: listKeys('زواج زفاف خطوبة عقيقة تخرج العشاء عشاء'),
     isExpected: (previousKey) => OCCASION_CONTEXT_KEYS.includes(previousKey),
   },
+  { keys: listKeys('المغرب العشاء العصر'), isExpected: (previousKey) => previousKey === 'صلاه' },
+  { keys: listKeys('المكان'), isExpected: (_, nextKey) => nextKey === ':' },
   { keys: listKeys('قران'), isExpected: (previousKey) => previousKey === 'عقد' },
   { keys: listKeys('عقد'), isExpected: (_, nextKey) => nextKey === 'قران' },
   { keys: listKeys('الساعة'), isExpected: (_, nextKey) => DAY_NUMBER.test(nextKey) },
@@ -101,15 +104,6 @@ const JOINABLE_KEYS = new Set(
 );
 const MIN_JOINED_LENGTH = 6;
 const MAX_JOINABLE_LENGTH = 8;
-
-/** Returns true if one substitution, insertion or deletion turns `first` into `second`. */
-export function isOneEditApart(first: string, second: string): boolean {
-  if (first === second || Math.abs(first.length - second.length) > 1) return false;
-  let index = 0;
-  while (first[index] === second[index]) index += 1;
-  const suffixLength = Math.max(first.length, second.length) - index - 1;
-  return first.endsWith(second.slice(second.length - suffixLength));
-}
 
 function splitJoinedWords(token: Token): Token[] | null {
   if (token.key.length < MIN_JOINED_LENGTH) return null;

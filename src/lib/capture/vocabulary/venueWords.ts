@@ -10,7 +10,7 @@ export const VENUE_WORDS = createLexicon(
       مخيمنا, خيمة, مزرعة, مزرعتنا, مزرعتي, مزرعته, ديوانية, ديوانيتنا, ديوانيته, مطعم, مسرح, سبلة`,
     place: `مجلس, مجلسنا, مجلسه, مجلسي, ديوان, ديوانه, ديواننا, منزل, منزله, منزلها, منزلهم, منزلنا, منزلي, بيت, بيتنا,
       بيتي, بيته, بيتها, جاخور, عمارة, بيتهم, دار, نادي, مسجد, جامع, حديقة, حدائق, مركز, فيلا, مقهى, كافيه, كوفي, مقر, مأتم, حسينية,
-      مضافة, ساحة, برج, أبراج, جمعية, ملعب, استاد, مدرج, عزبة, واحة, شاطئ, مبنى, أرض, ميدان, كنيسة, مستشفى`,
+      مضافة, ساحة, برج, أبراج, جمعية, ملعب, استاد, مدرج, عزبة, واحة, شاطئ, مبنى, أرض, ميدان, فضاء, قرية, مجمع, كنيسة, مستشفى`,
     english: `hall, halls, ballroom, hotel, resort, palace, chalet, auditorium, restaurant, club, park, garden,
       gardens, centre, center, majlis, villa, mosque, masjid, cafe, lounge, farm, residence, home, house, tent,
       theatre, theater, arena, beach, terrace, hilton, sheraton, marriott, hyatt, ritz, regis, rotana,
