@@ -11,6 +11,7 @@ import { createLoggerOptions } from './http/createLoggerOptions';
 import { healthRoutes } from './http/healthRoutes';
 import { parseRoutes } from './http/parseRoutes';
 import { RequestError } from './http/RequestError';
+import { RequestLogController } from './http/RequestLogController';
 import { sendApiError } from './http/sendApiError';
 import { otpRoutes } from './otp/otpRoutes';
 import { tribeRoutes } from './tribes/tribeRoutes';
@@ -19,6 +20,7 @@ export async function buildApp(dependencies: AppDependencies): Promise<FastifyIn
   const { database, config } = dependencies;
   const app = Fastify({
     logger: createLoggerOptions(config.log),
+    logController: new RequestLogController(),
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
     bodyLimit: 16 * 1024,
     requestTimeout: 30_000,

@@ -6,7 +6,6 @@ import { IDEMPOTENCY_KEY_HEADER } from '../../src/lib/api/constants';
 import {
   entriesQuerySchema,
   entryRequestSchema,
-  publicEntrySchema,
   requestHeadersSchema,
   submissionSchema,
 } from '../../src/lib/api/schemas';
@@ -22,13 +21,12 @@ import { validateEntry } from './validateEntry';
 
 export const entryRoutes: RoutePlugin = async (app, dependencies) => {
   const { database, config } = dependencies;
-  const queryCalendar = prepareCalendarQuery(database.orm);
+  const queryCalendarJson = prepareCalendarQuery(database.orm);
 
-  app.get(
-    '/entries',
-    { schema: { querystring: entriesQuerySchema, response: { 200: Type.Array(publicEntrySchema) } } },
-    (request) => queryCalendar(request.query),
-  );
+  app.get('/entries', { schema: { querystring: entriesQuerySchema } }, async (request, reply) => {
+    const json = await queryCalendarJson(request.query);
+    return reply.type('application/json').send(json);
+  });
 
   app.post(
     '/entries',

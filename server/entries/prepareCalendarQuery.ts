@@ -7,14 +7,17 @@ import { entries } from '../db/schema';
 export const PUBLIC_ENTRY_COLUMNS = {
   id: entries.id,
   date: entries.date,
-  familyNames: entries.familyNames,
+  familyNames: sql<string>`${entries.familyNames}`.as('familyNames'),
   city: entries.city,
-};
+} satisfies Record<keyof PublicEntry, unknown>;
 
-/** Returns a function that lists a tribe's approved entries of one month, in date order. */
-export function prepareCalendarQuery(orm: Orm): (query: EntriesQuery) => Promise<PublicEntry[]> {
+/**
+ * Returns a function that gives a tribe's approved entries of one month, in date order, as the JSON text of
+ * `PublicEntry[]`. PostgreSQL writes the JSON, because decoding and re-encoding rows is most of a request's cost.
+ */
+export function prepareCalendarQuery(orm: Orm): (query: EntriesQuery) => Promise<string> {
   const firstDate = sql.placeholder('firstDate');
-  const statement = orm
+  const monthEntries = orm
     .select(PUBLIC_ENTRY_COLUMNS)
     .from(entries)
     .where(
@@ -27,7 +30,14 @@ export function prepareCalendarQuery(orm: Orm): (query: EntriesQuery) => Promise
       ),
     )
     .orderBy(entries.date, entries.id)
+    .as('month_entries');
+  const statement = orm
+    .select({ json: sql<string>`coalesce(json_agg(month_entries), '[]')::text` })
+    .from(monthEntries)
     .prepare('calendar');
 
-  return ({ tribeId, month }) => statement.execute({ tribeId, firstDate: `${month}-01` });
+  return async ({ tribeId, month }) => {
+    const [{ json }] = await statement.execute({ tribeId, firstDate: `${month}-01` });
+    return json;
+  };
 }

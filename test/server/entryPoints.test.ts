@@ -2,13 +2,13 @@ import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import path from 'node:path';
-import type { Readable } from 'node:stream';
 
 import { PHONE } from './support/apiRequests';
 import { createConsoleClient } from './support/createConsoleClient';
 import { listenOnLoopback } from './support/listenOnLoopback';
 import { setUpTestServer } from './support/setUpTestServer';
 import { TEST_ENVIRONMENT } from './support/testEnvironment';
+import { LOOPBACK_ORIGIN, waitForOutput } from './support/waitForOutput';
 
 const server = setUpTestServer();
 
@@ -27,15 +27,6 @@ function runScript(scriptArguments: string[], environment = {}) {
   });
 }
 
-function waitForOutput(stream: Readable, pattern: RegExp): Promise<string> {
-  return new Promise((resolve) => {
-    stream.on('data', (chunk) => {
-      const match = String(chunk).match(pattern);
-      if (match) resolve(match[0]);
-    });
-  });
-}
-
 describe('main.ts', () => {
   it('exits and names an invalid variable', () => {
     expect(runScript(['main.ts'], { SERVER_SECRET: 'short' })).toMatchObject({
@@ -46,15 +37,10 @@ describe('main.ts', () => {
 
   it('finishes a request in progress before it exits on SIGTERM', async () => {
     const gateway = createServer().unref();
-    const environment = {
-      HOST: '127.0.0.1',
-      PORT: '0',
-      LOG_LEVEL: 'info',
-      KANNEL_URL: `http://127.0.0.1:${await listenOnLoopback(gateway)}`,
-    };
+    const environment = { KANNEL_URL: `http://127.0.0.1:${await listenOnLoopback(gateway)}` };
     const child = spawn(process.execPath, ['--import', 'tsx', 'main.ts'], buildSpawnOptions(environment));
     const exit = once(child, 'exit');
-    const origin = await waitForOutput(child.stdout, /http:\/\/127\.0\.0\.1:\d+/);
+    const origin = await waitForOutput(child, LOOPBACK_ORIGIN);
     const response = fetch(`${origin}/otp/send`, {
       method: 'POST',
       headers: { 'content-type': 'application/json' },
@@ -63,7 +49,7 @@ describe('main.ts', () => {
     const [, gatewayResponse] = await once(gateway, 'request');
 
     child.kill('SIGTERM');
-    await waitForOutput(child.stdout, /Shutting down/);
+    await waitForOutput(child, /Shutting down/);
     gatewayResponse.writeHead(202).end();
 
     expect((await response).status).toBe(200);
