@@ -1,8 +1,14 @@
 import type { ExpoConfig } from 'expo/config';
 
+import englishStrings from './assets/locales/en.json';
+
 const APPLICATION_ID = 'app.mawajeeb';
 const BRAND_COLOR = '#0F4552';
 const DARK_BACKGROUND_COLOR = '#0C1C20';
+const MAX_SHARED_IMAGE_COUNT = 20;
+
+/** Declared by the project template or by a library, and not used by the app. */
+const UNUSED_ANDROID_PERMISSIONS = ['SYSTEM_ALERT_WINDOW', 'WRITE_EXTERNAL_STORAGE'];
 
 const config: ExpoConfig = {
   name: 'Mawajeeb',
@@ -29,7 +35,7 @@ const config: ExpoConfig = {
     },
     // Without this permission Android can deliver a reminder an hour late.
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
   },
   plugins: [
     ['expo-router', { sitemap: false }],
@@ -44,6 +50,32 @@ const config: ExpoConfig = {
       },
     ],
     'expo-sqlite',
+    'expo-background-task',
+    [
+      'expo-media-library',
+      {
+        photosPermission: englishStrings.ios.NSPhotoLibraryUsageDescription,
+        savePhotosPermission: false,
+        granularPermissions: ['photo'],
+        preventAutomaticLimitedAccessAlert: true,
+      },
+    ],
+    ['expo-image-picker', { cameraPermission: false, microphonePermission: false }],
+    [
+      'expo-share-intent',
+      {
+        iosActivationRules: {
+          NSExtensionActivationSupportsText: true,
+          NSExtensionActivationSupportsImageWithMaxCount: MAX_SHARED_IMAGE_COUNT,
+        },
+        androidIntentFilters: ['text/*', 'image/*'],
+        androidMultiIntentFilters: ['image/*'],
+      },
+    ],
+    // Its own backup rules would replace those of withSnapshotBackup.
+    ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
+    ['react-native-cloud-storage', { enableKeyValueStorage: true }],
+    './plugins/withSnapshotBackup',
   ],
   experiments: { reactCompiler: true },
 };

@@ -1,9 +1,8 @@
 import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './e2e/findChromium';
+import { API_PORT, PREVIEW_PORT } from './e2e/ports';
 import type { AppOptions } from './e2e/fixtures';
-
-const PREVIEW_PORT = Number(process.env.E2E_PORT ?? 8090);
 
 const SCREENSHOT_VARIANTS = [
   { appLocale: 'ar', colorScheme: 'light', viewport: { width: 390, height: 844 } },
@@ -32,5 +31,16 @@ export default defineConfig<AppOptions>({
       use: { ...variant, deviceScaleFactor: 2 },
     })),
   ],
-  webServer: [{ command: `sirv dev/dist --single --quiet --port ${PREVIEW_PORT}`, port: PREVIEW_PORT }],
+  webServer: [
+    { command: `sirv dev/dist --single --quiet --port ${PREVIEW_PORT}`, port: PREVIEW_PORT },
+    {
+      command: 'tsx dev/server.ts',
+      port: API_PORT,
+      env: {
+        PORT: String(API_PORT),
+        DEV_DATABASE_NAME: 'mawajeeb_e2e',
+        DEV_CLOUD_DIRECTORY: 'test-results/cloud',
+      },
+    },
+  ],
 });

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { expect, type Locator, type Page } from '@playwright/test';
 import { TEST_NOW } from '@test/testTime';
 
@@ -6,6 +8,7 @@ import type { Event } from '@/lib/event/Event';
 import type { Locale } from '@/lib/settings/Preferences';
 
 import { PREVIEW_STORAGE_KEYS } from '../dev/preview/previewStorageKeys';
+import { API_URL } from './ports';
 
 /** The safe-area insets of a phone with a notch and a home indicator. */
 const SAFE_AREA_INSETS = { top: 47, bottom: 24 };
@@ -27,6 +30,8 @@ export class AppPage {
   constructor(
     readonly page: Page,
     locale: Locale = 'ar',
+    /** Apps with the same account sync with each other. */
+    readonly cloudAccount: string = randomUUID(),
   ) {
     this.localizer = createLocalizer({ locale, numerals: null });
     this.t = this.localizer.t;
@@ -38,6 +43,9 @@ export class AppPage {
     await this.page.clock.setSystemTime(now);
     await this.initializeStorage({
       preferences: JSON.stringify({ locale: this.localizer.locale }),
+      installation: JSON.stringify({ isOnboarded: true }),
+      [PREVIEW_STORAGE_KEYS.apiUrl]: API_URL,
+      [PREVIEW_STORAGE_KEYS.cloudAccount]: this.cloudAccount,
       [PREVIEW_STORAGE_KEYS.notificationPermission]: 'granted',
       ...storage,
     });
@@ -72,6 +80,24 @@ export class AppPage {
   /** Presses the picker field or row whose name starts with `label`. */
   openField(label: string) {
     return this.pressButton(new RegExp(`^${label}`));
+  }
+
+  selectDate(date: string) {
+    return this.selectOption(new RegExp(`^${this.localizer.formatDualDate(date)}`));
+  }
+
+  async chooseFile(openPicker: () => Promise<void>, filePath: string) {
+    const [fileChooser] = await Promise.all([this.page.waitForEvent('filechooser'), openPicker()]);
+    await fileChooser.setFiles(filePath);
+  }
+
+  async scrollToEnd() {
+    await this.page.mouse.move(8, 400);
+    await this.page.mouse.wheel(0, 5000);
+  }
+
+  setOnline(isOnline: boolean) {
+    return this.page.evaluate((value) => window.preview.services.network.setOnline(value), isOnline);
   }
 
   waitUntilSheetCloses() {

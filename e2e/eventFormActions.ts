@@ -2,7 +2,7 @@ import type { AppPage } from './AppPage';
 
 export async function chooseDate(app: AppPage, date: string) {
   await app.openField(app.t('form.date'));
-  await app.selectOption(new RegExp(`^${app.localizer.formatDualDate(date)}`));
+  await app.selectDate(date);
   await app.waitUntilSheetCloses();
 }
 

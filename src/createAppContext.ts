@@ -11,6 +11,7 @@ import type { AppContext } from '@/workflows/AppContext';
 import { createCaptureContext } from '@/workflows/capture/CaptureContext';
 import { getInstallId } from '@/workflows/installation';
 import { createNotificationContext } from '@/workflows/notifications/NotificationContext';
+import { createSyncContext } from '@/workflows/sync/SyncContext';
 import { createTribesContext } from '@/workflows/tribes/TribesContext';
 
 /** The defaults suit local data: it changes only through the app, and is available offline. */
@@ -45,6 +46,7 @@ export function createAppContext(services: Services): AppContext {
     installationStore,
     clockStore: createStore(() => ({ now: new Date() })),
     ...createNotificationContext(),
+    ...createSyncContext(database),
     ...createTribesContext(database, services.keyValueStorage),
     ...createCaptureContext(database, services.keyValueStorage),
   };

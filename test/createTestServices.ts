@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { createAppContext } from '@/createAppContext';
 import type { Services } from '@/services/Services';
-import type { IncomingShare } from '@/services/SharingService';
+import type { SnapshotFile } from '@/services/CloudStorage';
+import { createFakeCloudStorage } from './fakes/createFakeCloudStorage';
+import type { IncomingShare, PickedFile } from '@/services/SharingService';
 import { loadStoredState } from '@/workflows/loadStoredState';
 
 import { createFakePushService } from '../dev/createFakePushService';
@@ -23,6 +25,9 @@ export async function createTestServices() {
   const shares = createBufferedEmitter<IncomingShare>();
   const sharing = {
     shareText: jest.fn(async () => {}),
+    shareZipFile: jest.fn(async (_file: SnapshotFile) => {}),
+    deleteSharedFiles: async () => {},
+    pickFile: jest.fn(async (): Promise<PickedFile> => 'cancelled'),
     subscribeToIncomingShares: shares.addListener,
     emitShare: shares.emitValue,
   };
@@ -49,6 +54,7 @@ export async function createTestServices() {
     },
     network,
     apiTransport: createFakeApi(network),
+    cloudStorage: createFakeCloudStorage(),
     push: createFakePushService(),
     createUuid: (): string => randomUUID(),
     logError: jest.fn(),

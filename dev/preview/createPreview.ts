@@ -4,6 +4,7 @@ import { createAppContext } from '@/createAppContext';
 import { toLocalDate } from '@/lib/date/localDate';
 import type { Event } from '@/lib/event/Event';
 import type { AppContext } from '@/workflows/AppContext';
+import { deleteAllData } from '@/workflows/deleteAllData';
 import { refreshApp } from '@/workflows/refreshApp';
 
 import { buildSampleEvents } from '../samples/buildSampleEvents';
@@ -24,14 +25,9 @@ export interface Preview {
   resetApp(): Promise<void>;
 }
 
-async function resetApp({ database }: AppContext): Promise<void> {
-  await database.runTransaction(async (connection) => {
-    const tables = await connection.getAllAsync<{ name: string }>(
-      "SELECT name FROM sqlite_master WHERE type = 'table'",
-      [],
-    );
-    for (const { name } of tables) await connection.execAsync(`DELETE FROM ${name}`);
-  });
+async function resetApp(context: AppContext): Promise<void> {
+  await deleteAllData(context);
+  await context.syncMutex.waitForUnlock();
   localStorage.clear();
   location.assign('/');
 }

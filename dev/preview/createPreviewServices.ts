@@ -14,6 +14,7 @@ import { openDeviceDatabase } from '@/services/device/openDeviceDatabase';
 import type { PermissionStatus } from '@/services/PermissionStatus';
 import type { Services } from '@/services/Services';
 
+import { createDevCloudStorage } from '../createDevCloudStorage';
 import { createFakePushService, type FakePushService } from '../createFakePushService';
 import { getDevApiUrl } from '../getDevApiUrl';
 import { createPreviewImageStore } from './createPreviewImageStore';
@@ -30,6 +31,10 @@ export interface PreviewServices extends Services {
   push: FakePushService;
 }
 
+export function getPreviewApiUrl(): string {
+  return localStorage.getItem(PREVIEW_STORAGE_KEYS.apiUrl) ?? getDevApiUrl(location.hostname);
+}
+
 /** A phone remembers a permission across launches, so the preview keeps it in localStorage. */
 function persistPermission(store: FakePermissionStore, storageKey: string): void {
   store.setState({ permission: (localStorage.getItem(storageKey) ?? 'undetermined') as PermissionStatus });
@@ -38,9 +43,7 @@ function persistPermission(store: FakePermissionStore, storageKey: string): void
 
 /** The real transport to the dev server, which fails while the dev controls simulate being offline. */
 function createPreviewTransport(network: FakeNetworkStatus): ApiTransport {
-  const transport = createHttpTransport(
-    localStorage.getItem(PREVIEW_STORAGE_KEYS.apiUrl) ?? getDevApiUrl(location.hostname),
-  );
+  const transport = createHttpTransport(getPreviewApiUrl());
   return {
     async sendRequest(request) {
       if (!(await network.isOnline())) throw new TypeError('Simulated network failure');
@@ -83,6 +86,11 @@ export function createPreviewServices(): PreviewServices {
     },
     network,
     apiTransport,
+    cloudStorage: createDevCloudStorage(
+      getPreviewApiUrl(),
+      network,
+      localStorage.getItem(PREVIEW_STORAGE_KEYS.cloudAccount) ?? undefined,
+    ),
     push: createFakePushService(),
     createUuid: randomUUID,
     logError: console.error,

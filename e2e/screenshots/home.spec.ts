@@ -14,7 +14,7 @@ test('home with a season', async ({ app }) => {
   await app.launchApp({ events: 'samples' });
   await captureScreen(app, 'home');
   await app.selectTab(app.t('home.filter.all'));
-  await app.page.mouse.wheel(0, 2000);
+  await app.scrollToEnd();
   await captureScreen(app, 'home-all-scrolled');
 });
 

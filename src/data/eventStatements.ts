@@ -1,3 +1,4 @@
+import { getNextTimestamp } from '@/lib/date/getNextTimestamp';
 import type { Event, NewEvent, Tombstone } from '@/lib/event/Event';
 import type { Reminder } from '@/lib/reminder/Reminder';
 import type { DatabaseConnection } from '@/services/DatabaseConnection';
@@ -52,6 +53,15 @@ async function deleteRows(
   await connection.runAsync(`DELETE FROM ${table} WHERE id IN (SELECT value FROM json_each(?))`, [ids]);
 }
 
+/** Returns the time of the latest "delete all data". Every stored record must be dated after it. */
+export async function selectResetAt(connection: DatabaseConnection): Promise<number> {
+  const [{ resetAt }] = await connection.getAllAsync<{ resetAt: number }>(
+    'SELECT resetAt FROM syncMetadata',
+    [],
+  );
+  return resetAt;
+}
+
 export async function selectEvents(connection: DatabaseConnection): Promise<Event[]> {
   const rows = await connection.getAllAsync<EventRow>(SELECT_EVENTS, []);
   return rows.map(toEvent);
@@ -77,12 +87,8 @@ export async function insertNewEvent(
   newEvent: NewEvent,
   now: Date,
 ): Promise<Event> {
-  const event: Event = {
-    ...newEvent,
-    attendance: 'unknown',
-    createdAt: now.getTime(),
-    updatedAt: now.getTime(),
-  };
+  const updatedAt = getNextTimestamp(await selectResetAt(connection), now);
+  const event: Event = { ...newEvent, attendance: 'unknown', createdAt: now.getTime(), updatedAt };
   await upsertEvents(connection, [event]);
   return event;
 }

@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import type { AppContext } from '@/workflows/AppContext';
 import { invalidateRemoteQueries } from '@/workflows/invalidateRemoteQueries';
 import { refreshApp, refreshAppWithRetries } from '@/workflows/refreshApp';
+import { subscribeToCloudChanges } from '@/workflows/sync/syncSnapshots';
 
 import { useAppContext } from './useAppContext';
 import { useClockUpdates } from './useClock';
@@ -24,6 +25,7 @@ export function useAppLifecycle(): void {
   useNetworkUpdates(() => void refreshAppWithRetries(context));
   useForegroundEffect(() => void refreshApp(context));
   useEffect(() => void refreshAppWithRetries(context), [context]);
+  useEffect(() => subscribeToCloudChanges(context), [context]);
   useEffect(() => subscribeToPushMessages(context), [context]);
   useEffect(() => context.services.notifications.subscribeToTaps((path) => router.navigate(path)), [context]);
 }

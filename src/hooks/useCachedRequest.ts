@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { CachedResponse } from '@/data/ResponseCache';
 import type { ApiClient } from '@/services/api/ApiClient';
 import type { ApiFailure, ApiResult } from '@/services/api/sendApiRequest';
+import { RESPONSE_CACHE_QUERY_PREFIX } from '@/workflows/invalidateRemoteQueries';
 
 import { useAppContext } from './useAppContext';
 import { type RemoteRefresh, useRemoteRefresh } from './useRemoteRefresh';
@@ -21,7 +22,7 @@ export function useCachedRequest<Data>(
 ): CachedRequest<Data> {
   const { api, queryClient, responseCache, services } = useAppContext();
   const cacheQuery = {
-    queryKey: ['responseCache', key],
+    queryKey: [RESPONSE_CACHE_QUERY_PREFIX, key],
     queryFn: () => responseCache.readResponse<Data>(key),
   };
   const { data: response = null, isPending: isCacheLoading } = useQuery(cacheQuery);

@@ -24,6 +24,8 @@ export interface NotificationService {
   cancelNotification(id: string): Promise<void>;
   /** Shows a notification immediately. */
   presentNotification(content: NotificationContent): Promise<void>;
+  /** Removes the delivered notifications from the system's list. */
+  dismissAllNotifications(): Promise<void>;
   /** Reports each tap, including the one that launched the app. Returns the function that unsubscribes. */
   subscribeToTaps(listener: (path: string) => void): () => void;
 }

@@ -1,5 +1,6 @@
 import type { ApiTransport } from './api/ApiTransport';
 import type { AppConfig } from './AppConfig';
+import type { CloudStorage } from './CloudStorage';
 import type { DatabaseConnection } from './DatabaseConnection';
 import type { ImageStore } from './ImageStore';
 import type { KeyValueStorage } from './KeyValueStorage';
@@ -26,6 +27,7 @@ export interface Services {
   systemSettings: SystemSettings;
   network: NetworkStatus;
   apiTransport: ApiTransport;
+  cloudStorage: CloudStorage;
   push?: PushService;
   createUuid(): string;
   /** Records an error that the app has handled. */

@@ -10,10 +10,11 @@ import type { Services } from '@/services/Services';
 
 import type { CaptureContext } from './capture/CaptureContext';
 import type { NotificationContext } from './notifications/NotificationContext';
+import type { SyncContext } from './sync/SyncContext';
 import type { TribesContext } from './tribes/TribesContext';
 
 /** The state of one running app. The screens and the background task share it. */
-export interface AppContext extends NotificationContext, CaptureContext, TribesContext {
+export interface AppContext extends NotificationContext, CaptureContext, TribesContext, SyncContext {
   services: Services;
   api: ApiClient;
   queryClient: QueryClient;

@@ -4,6 +4,7 @@ import { parseDrafts } from './capture/parseDrafts';
 import { processCaptureJobs } from './capture/processCaptureJobs';
 import { invalidateRemoteQueries } from './invalidateRemoteQueries';
 import { reconcileNotifications } from './notifications/reconcileNotifications';
+import { syncSnapshots } from './sync/syncSnapshots';
 
 async function refreshCaptures(context: AppContext): Promise<void> {
   for (const runStep of [scanScreenshots, processCaptureJobs, pruneCaptureJobs]) {
@@ -15,6 +16,7 @@ async function refreshCaptures(context: AppContext): Promise<void> {
 export async function refreshApp(context: AppContext): Promise<void> {
   await Promise.all([
     reconcileNotifications(context),
+    syncSnapshots(context),
     refreshCaptures(context),
     invalidateRemoteQueries(context),
   ]);

@@ -39,6 +39,7 @@ export function createFakeNotificationService(): FakeNotificationService {
     ...createFakePermission(store),
     emitTap: taps.emitValue,
     subscribeToTaps: taps.addListener,
+    dismissAllNotifications: async () => store.setState({ presented: [] }),
     configureChannel: async () => {},
     listScheduledNotifications: async () => store.getState().scheduled,
     cancelNotification: async (id) => store.setState({ scheduled: listOtherNotifications(id) }),

@@ -6,6 +6,7 @@ import { CaptureControls } from './CaptureControls';
 import { DataControls } from './DataControls';
 import { NotificationControls } from './NotificationControls';
 import { PhoneControls } from './PhoneControls';
+import { TribeControls } from './TribeControls';
 
 /** The width from which preview.css frames the app. */
 const MIN_WINDOW_WIDTH = 780;
@@ -19,6 +20,7 @@ export function DevControls({ preview }: { preview: Preview }): ReactNode {
       <DataControls preview={preview} />
       <PhoneControls preview={preview} />
       <CaptureControls preview={preview} />
+      <TribeControls preview={preview} />
       <NotificationControls preview={preview} />
     </aside>
   );

@@ -6,6 +6,8 @@ import type { ReactNode } from 'react';
 import { AutoCaptureRow } from '@/components/capture/AutoCaptureRow';
 import { DisplayPanel } from '@/components/settings/DisplayPanel';
 import { RemindersPanel } from '@/components/settings/RemindersPanel';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { SyncStatusRow } from '@/components/settings/syncStatusViews';
 import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
 import { Panel } from '@/components/ui/Panel';
@@ -29,6 +31,7 @@ export default function SettingsScreen(): ReactNode {
         <RemindersPanel />
         <Panel>
           <AutoCaptureRow />
+          <SyncStatusRow />
         </Panel>
         <Panel>
           <ListRow
@@ -38,6 +41,14 @@ export default function SettingsScreen(): ReactNode {
             onPress={() => router.navigate('/privacy')}
           />
           <ListRow icon={Share} title={t('settings.share')} onPress={shareApp} />
+        </Panel>
+        <Panel>
+          <ListRow
+            icon={Trash}
+            tone="danger"
+            title={t('deleteAll.title')}
+            onPress={() => router.navigate('/delete-all')}
+          />
         </Panel>
         <AppText variant="caption" color="textMuted" isCentered>
           {t('settings.version', { version: config.version })}

@@ -3,12 +3,14 @@ import type { DatabaseConnection } from '@/services/DatabaseConnection';
 import { createCaptureTable } from './createCaptureTable';
 import { createEventTables } from './createEventTables';
 import { createResponseCacheTable } from './createResponseCacheTable';
+import { createSyncTable } from './createSyncTable';
 
 /** The entry at index n upgrades `user_version` n to n + 1. Append only: a released entry never changes. */
 export const MIGRATIONS: readonly string[] = [
   createEventTables,
   createCaptureTable,
   createResponseCacheTable,
+  createSyncTable,
 ];
 
 export async function migrateDatabase(

@@ -7,3 +7,4 @@ export { onboarding } from './onboarding';
 export { privacy, settings } from './settings';
 export { capture, captureGuide, paste, review } from './capture';
 export { network, registration, submissions, tribes, verification } from './tribes';
+export { backup, deleteAll, sync } from './sync';

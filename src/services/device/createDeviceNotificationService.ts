@@ -84,6 +84,7 @@ export function createDeviceNotificationService(): NotificationService {
         trigger: { channelId: CHANNEL_ID },
       });
     },
+    dismissAllNotifications: Notifications.dismissAllNotificationsAsync,
     subscribeToTaps,
   };
 }

@@ -12,6 +12,9 @@ import { createDeviceSharingService } from './createDeviceSharingService';
 import { createDeviceSystemSettings } from './createDeviceSystemSettings';
 import { createDeviceTextRecognizer } from './createDeviceTextRecognizer';
 import { createDeviceTokenStorage } from './createDeviceTokenStorage';
+import { Platform } from 'react-native';
+import { createAndroidBackupStorage } from './createAndroidBackupStorage';
+import { createICloudStorage } from './createICloudStorage';
 import { openDeviceDatabase } from './openDeviceDatabase';
 
 export function createDeviceServices(apiUrl: string): Services {
@@ -32,6 +35,7 @@ export function createDeviceServices(apiUrl: string): Services {
     systemSettings: createDeviceSystemSettings(),
     network: createDeviceNetworkStatus(),
     apiTransport: createHttpTransport(apiUrl),
+    cloudStorage: Platform.OS === 'ios' ? createICloudStorage() : createAndroidBackupStorage(),
     createUuid: randomUUID,
     logError: console.error,
   };

@@ -1,0 +1,41 @@
+import { useStore } from 'zustand';
+
+import type { SyncStatus } from '@/workflows/sync/SyncContext';
+
+import { useAppContext } from './useAppContext';
+import { useToday } from './useClock';
+import { useLocalizer } from './useLocalizer';
+import { useIsOnline } from './useNetworkStatus';
+
+export type DisplayedSyncStatus = SyncStatus | 'offline' | 'deviceBackup';
+
+function toDisplayedStatus(status: SyncStatus, isLive: boolean, isOnline: boolean): DisplayedSyncStatus {
+  if (!isLive) return status === 'upToDate' || status === 'working' ? 'deviceBackup' : status;
+  // iCloud accepts a write without a network and uploads it later.
+  return !isOnline && (status === 'upToDate' || status === 'failed') ? 'offline' : status;
+}
+
+interface SyncDescription {
+  status: DisplayedSyncStatus;
+  /** A phone's own backup is never called sync. */
+  featureName: string;
+  summary: string;
+  explanation: string;
+}
+
+export function useSyncStatus(): SyncDescription {
+  const { t, formatTimestamp } = useLocalizer();
+  const { services, syncStore } = useAppContext();
+  const activity = useStore(syncStore);
+  const isOnline = useIsOnline();
+  const today = useToday();
+  const { kind } = services.cloudStorage;
+  const status = toDisplayedStatus(activity.status, kind === 'live', isOnline);
+
+  return {
+    status,
+    featureName: t(`sync.featureName.${kind}`),
+    summary: t(`sync.status.${status}.summary`, { time: formatTimestamp(activity.finishedAt, today) }),
+    explanation: t(`sync.status.${status}.explanation`),
+  };
+}
