@@ -10,9 +10,9 @@ import { getKey, getKind, joinTokens, skipSymbols, skipWhile } from './tokens';
 
 /** Wording of the instructions that a guest needs on the day. */
 const INSTRUCTION_PHRASES = createPhraseSet(
-  `يمنع, تمنع, ممنوع, عدم, نعتذر عن, جنة الأطفال, بدون أطفال, الدعوة شخصية, الدعوة خاصة, للرجال فقط, للنساء فقط,
-   للسيدات فقط, إبراز, إحضار, اللبس, الزي, dress code, ladies only, women only, men only, adults only, no children,
-   no kids, no photos, no photography, no gifts, no cameras`,
+  `يمنع, تمنع, ممنوع, عدم, نعتذر عن, جنة الأطفال, بدون أطفال, الدعوة شخصية, الدعوة خاصة, للرجال فقط,
+   للنساء فقط, للسيدات فقط, إبراز, إحضار, اللبس, الزي, dress code, ladies only, women only, men only,
+   adults only, no children, no kids, no photos, no photography, no gifts, no cameras`,
   ['و'],
 );
 const SENTENCE_ENDS = ['.', '!', '·', '•', '|'];

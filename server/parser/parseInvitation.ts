@@ -1,6 +1,5 @@
 import { PARSED_FIELDS } from '../../src/lib/api/constants';
 import type { ParsedInvitation } from '../../src/lib/api/schemas';
-import { isFamilyOccasion } from '../../src/lib/capture/vocabulary/occasionPhrases';
 import { type Token, tokenizeText } from '../../src/lib/capture/vocabulary/tokenizeText';
 import { MAX_HOST_COUNT, MAX_NAME_LENGTH, type OccasionType } from '../../src/lib/event/Event';
 import { type DateOptions, extractDate } from './date/extractDate';
@@ -68,7 +67,7 @@ export function parseInvitation({
   const occasionType = extractOccasionType(wordTokens);
   const timeContext = {
     hasPrayerTime: prayerTimes.length > 0,
-    isFamilyOccasion: isFamilyOccasion(occasionType.value),
+    occasionType: occasionType.value,
   };
   const fields = {
     occasionType,

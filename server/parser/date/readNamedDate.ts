@@ -40,13 +40,14 @@ export function readDay(tokens: Token[], start: number): Match<number> | null {
   return isClockPart(tokens, start) || readExplicitClock(tokens, start) ? null : day;
 }
 
-/** A number on another line than its month is a day only if no other word introduces it. */
+/** A number on another line than its month is a day only if it stands alone or among date words. */
 function isDayOfMonth(tokens: Token[], day: Span, month: Span): boolean {
   const line = getLine(tokens, day.start);
   if (month.start < line.end) return true;
   return (
     skipFillers(tokens, day.start - 1, -1) < line.start ||
-    matchPhraseBefore(tokens, day.start, DATE_LABELS) !== null
+    getKey(tokens, day.end) === 'من' ||
+    [DATE_LABELS, WEEKDAYS].some((lexicon) => matchPhraseBefore<unknown>(tokens, day.start, lexicon))
   );
 }
 

@@ -7,7 +7,7 @@ import { findPhrases, matchPhrase, type Span } from '../../../src/lib/capture/vo
 import type { Token } from '../../../src/lib/capture/vocabulary/tokenizeText';
 import type { Extraction } from '../Extraction';
 import { getKind, getLine, isLatinWord, MAX_SEARCH_DISTANCE, skipSeparators } from '../tokens';
-import { SIGNATURE_WORDS } from '../vocabulary/nameWords';
+import { HOST_PREPOSITIONS, SIGNATURE_WORDS } from '../vocabulary/nameWords';
 import { isPersonOrOrganization, readHostsBeforeVerb } from './readHostsBeforeVerb';
 import type { Name } from './readName';
 import { readNameList } from './readNameList';
@@ -18,16 +18,26 @@ function readNamesAfter(tokens: Token[], phrase: Span): Name[] {
   return readNameList(tokens, { start, end: getLine(tokens, start).end }).names;
 }
 
-/** Joins a family name that wrapped onto the next line to the name before it. */
+/** Neither a single word nor the آل of a person's name is a host of its own. */
+function isRestOfName({ text }: Name, previous: Name): boolean {
+  return (
+    !text.includes(' ') ||
+    !previous.text.includes(' ') ||
+    (text.startsWith('آل ') && !previous.text.includes('آل '))
+  );
+}
+
+/** Joins the parts of a name that wrapped onto the next line. */
 function joinWrappedNames(tokens: Token[], names: Name[]): Name[] {
   const joinedNames: Name[] = [];
   for (const name of names) {
     const previous = joinedNames.at(-1);
     const isOnNextLine = previous?.end === name.start - 1 && getKind(tokens, name.start - 1) === 'lineBreak';
-    if (!previous || !isOnNextLine) joinedNames.push(name);
-    else if (name.end - name.start === 1)
+    if (previous && isOnNextLine && isRestOfName(name, previous)) {
       joinedNames.splice(-1, 1, { ...previous, end: name.end, text: `${previous.text} ${name.text}` });
-    else joinedNames.push(name);
+    } else {
+      joinedNames.push(name);
+    }
   }
   return joinedNames;
 }
@@ -95,7 +105,7 @@ export function extractHosts(tokens: Token[]): Extraction<Name[]> {
     ) ??
     findHosts(verbs, readKnownNamesAfter) ??
     findHosts([...openingVerbs, ...verbs], (verb) => readHostsBeforeVerb(tokens, verb)) ??
-    findHosts(labels, readKnownNamesAfter);
+    findHosts([...labels, ...findPhrases(tokens, HOST_PREPOSITIONS)], readKnownNamesAfter);
   if (!hosts) return readSignature(tokens);
 
   // A bilingual card repeats its hosts in the other script.

@@ -104,6 +104,11 @@ export function extractSubjectName(
     canBeSubject(tokens, hosts[0]) &&
     findPhrases(tokens, OWN_OCCASION_PHRASES).length > 0;
   if (isOwnOccasion) return formatSubject(tokens, hosts, false);
-  const names = findNameLines(tokens).find(isCandidate);
+  // A couple can invite to their own wedding, under their first names.
+  const isCouple = (names: Name[]): boolean =>
+    names.length === 2 && names.every(({ text }) => !text.includes(' '));
+  const names = findNameLines(tokens).find(
+    (line) => isCandidate(line) || (occasionType !== 'aqeeqah' && isCouple(line)),
+  );
   return names ? formatSubject(tokens, names, names.length === 1) : NO_VALUE;
 }

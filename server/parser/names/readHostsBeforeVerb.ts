@@ -1,20 +1,11 @@
 import { matchPhrase, type Span } from '../../../src/lib/capture/vocabulary/Lexicon';
 import type { Token } from '../../../src/lib/capture/vocabulary/tokenizeText';
-import {
-  findLastPhrase,
-  getKey,
-  getLine,
-  isLatinWord,
-  isLineEnd,
-  isLineStart,
-  MAX_SEARCH_DISTANCE,
-  skipWhile,
-} from '../tokens';
+import { findLastPhrase, getLine, isLatinWord, isLineEnd, isLineStart, MAX_SEARCH_DISTANCE } from '../tokens';
 import { CONJUNCTIONS, ORGANIZATION_WORDS } from '../vocabulary/stopWords';
-import type { Name } from './readName';
+import { type Name, readName } from './readName';
 import { readNameList } from './readNameList';
 
-const CLAUSE_ENDS = [',', '،', '!', '\n'];
+const MAX_INLINE_HOSTS_LENGTH = 12;
 
 export function isPersonOrOrganization(tokens: Token[], name: Name): boolean {
   return (
@@ -52,8 +43,15 @@ function readHostLinesBeforeVerb(tokens: Token[], verb: Span): Name[] {
 export function readHostsBeforeVerb(tokens: Token[], verb: Span): Name[] {
   const hosts = readHostLinesBeforeVerb(tokens, verb);
   if (hosts.length > 0) return hosts;
-  const start =
-    skipWhile(verb.start, -1, (index) => index >= 0 && !CLAUSE_ENDS.includes(getKey(tokens, index))) + 1;
-  const { names, isComplete } = readNameList(tokens, { start, end: verb.start });
-  return isComplete ? names.filter((name) => isPersonOrOrganization(tokens, name)) : [];
+  for (
+    let start = Math.max(getLine(tokens, verb.start).start, verb.start - MAX_INLINE_HOSTS_LENGTH);
+    start < verb.start;
+    start += 1
+  ) {
+    const firstName = readName(tokens, start);
+    if (!firstName || !isPersonOrOrganization(tokens, firstName)) continue;
+    const { names, isComplete } = readNameList(tokens, { start, end: verb.start });
+    if (isComplete) return names;
+  }
+  return [];
 }

@@ -91,8 +91,11 @@ function isNameContinued(tokens: Token[], index: number, start: number): boolean
       !hasLeadingSpace && isLatinWord(tokens, index + 1) && !tokens[index + 1].hasLeadingSpace;
     return isInsideWord && (key === '-' || (key === "'" && getKey(tokens, index + 1) !== 's'));
   }
+  if (isLatinWord(tokens, index) !== isLatinWord(tokens, start)) return false;
   if (kind === 'word' && (isAfterConnector || getKind(tokens, index - 1) === 'symbol')) return true;
-  // ضيف الله, and شركة الخليج للتأمين.
+  // آل الحسيني آل الدجاني are two families.
+  if (key === 'ال' && getKey(tokens, start) === 'ال') return false;
+  // ضيف الله and شركة الخليج للتأمين are whole names.
   if (key === 'الله' || (key.startsWith('لل') && matchPhrase(tokens, start, ORGANIZATION_WORDS)))
     return !isClauseStart(tokens, index);
   return isNameWord(tokens, index) && !isNextNameStart(tokens, index);

@@ -2,7 +2,7 @@ import { HONORIFICS } from '../../../src/lib/capture/vocabulary/honorifics';
 import { KINSHIP_WORDS } from '../../../src/lib/capture/vocabulary/invitationPhrases';
 import { matchPhrase, type Span } from '../../../src/lib/capture/vocabulary/Lexicon';
 import type { Token } from '../../../src/lib/capture/vocabulary/tokenizeText';
-import { getKey, skipSeparators } from '../tokens';
+import { getKey, isLineStart, skipSeparators } from '../tokens';
 import { NAME_LIST_FILLERS } from '../vocabulary/nameWords';
 import { type Name, readName } from './readName';
 
@@ -14,7 +14,9 @@ interface NameList {
 
 /** Reads what can stand between two names: وعائلته, the "Mr" of "Mr & Mrs Khan", the أخيه of وأخيه سعد. */
 function readFiller(tokens: Token[], index: number): Span | null {
-  if (getKey(tokens, index) === 'the') return { start: index, end: index + 1 };
+  // At the start of a line, المكرم addresses the guest instead.
+  const isEpithet = getKey(tokens, index) === 'المكرم' && !isLineStart(tokens, index);
+  if (isEpithet || getKey(tokens, index) === 'the') return { start: index, end: index + 1 };
   const kinship = getKey(tokens, index - 1) === 'و' ? matchPhrase(tokens, index, KINSHIP_WORDS) : null;
   return matchPhrase(tokens, index, NAME_LIST_FILLERS) ?? matchPhrase(tokens, index, HONORIFICS) ?? kinship;
 }

@@ -1,7 +1,9 @@
 import { INVITATION_VERBS } from '../../../src/lib/capture/vocabulary/invitationPhrases';
 import { findPhrases, type Span } from '../../../src/lib/capture/vocabulary/Lexicon';
+import { isFamilyOccasion } from '../../../src/lib/capture/vocabulary/occasionPhrases';
 import type { Token } from '../../../src/lib/capture/vocabulary/tokenizeText';
 import type { LocalTime } from '../../../src/lib/date/localTime';
+import type { OccasionType } from '../../../src/lib/event/Event';
 import { type Extraction, NO_VALUE } from '../Extraction';
 import { findBest } from '../findBest';
 import { selectEventMentions } from '../selectEventMentions';
@@ -23,11 +25,12 @@ interface Times {
 
 interface TimeContext {
   hasPrayerTime: boolean;
-  /** True if a meal is one item of the programme, rather than the event itself. */
-  isFamilyOccasion: boolean;
+  occasionType: OccasionType | null;
 }
 
 const LABEL_PRIORITIES = { start: 2, none: 1, programme: 0 };
+const EVENING_OCCASIONS: (OccasionType | null)[] = ['wedding', 'engagement'];
+const EARLIEST_MORNING_WEDDING_HOUR = 10;
 const MAX_HEADING_LENGTH = 3;
 
 /** Returns where the label of `mention` can be: before it, after it, or on a short line above. */
@@ -63,11 +66,16 @@ function isUnusual({ hour, minute }: Clock): boolean {
   return minute % 5 !== 0 || hour === 0;
 }
 
+function isGuessedTime({ clock, endClock }: TimeMention, isDayPartImplied: boolean): boolean {
+  const clocks = endClock ? [clock, endClock] : [clock];
+  return clocks.some(isUnusual) || !(clocks.some(isUnambiguous) || (isDayPartImplied && clock.hour !== 12));
+}
+
 /** The start is the reception, not the zaffa or the dinner. A bare hour is in the evening. */
 export function extractTimes(tokens: Token[], mentions: TimeMention[], context: TimeContext): Times {
   const times = labelTimes(tokens, selectEventMentions(tokens, dropTimestamps(tokens, mentions)));
   const start = findBest(times, ({ label }) => (label === 'end' ? -Infinity : LABEL_PRIORITIES[label]));
-  const isProgrammeItem = start?.label === 'programme' && context.isFamilyOccasion;
+  const isProgrammeItem = start?.label === 'programme' && isFamilyOccasion(context.occasionType);
   if (!start || (isProgrammeItem && context.hasPrayerTime)) {
     const isUncertain = context.hasPrayerTime || tokens.some(({ key }) => key === 'الساعه');
     return { startTime: { value: null, isUncertain }, endTime: NO_VALUE };
@@ -76,12 +84,9 @@ export function extractTimes(tokens: Token[], mentions: TimeMention[], context: 
   const hints = findPhrases(maskSpans(tokens, mentions), DAY_PART_HINTS);
   const hint = findBest(hints, ({ end }) => -Math.abs(end - start.start))?.value;
   const startMinute = resolveStartMinute(start, hint ?? 'evening');
-  const isHalfDayKnown =
-    isUnambiguous(start.clock) ||
-    (start.endClock !== null && isUnambiguous(start.endClock)) ||
-    (hint !== undefined && start.clock.hour !== 12);
-  const isGuess =
-    !isHalfDayKnown || [start.clock, start.endClock].some((clock) => clock !== null && isUnusual(clock));
+  const isEveningEvent =
+    EVENING_OCCASIONS.includes(context.occasionType) && start.clock.hour < EARLIEST_MORNING_WEDDING_HOUR;
+  const isGuess = isGuessedTime(start, hint !== undefined || isEveningEvent);
   const endTime = extractEndTime(times, start, startMinute);
   return {
     startTime: { value: formatMinute(startMinute), isUncertain: isGuess || isProgrammeItem },

@@ -1,7 +1,7 @@
 import { HOUR_MARKERS } from '../../../src/lib/capture/vocabulary/calendarWords';
 import { matchPhrase, scanTokens, type Span } from '../../../src/lib/capture/vocabulary/Lexicon';
 import type { Token } from '../../../src/lib/capture/vocabulary/tokenizeText';
-import { getKind, skipPhrases } from '../tokens';
+import { getKind, skipPhrases, skipSeparators } from '../tokens';
 import { NAMED_HOURS, RANGE_CONNECTORS } from '../vocabulary/scheduleWords';
 import { CONJUNCTIONS } from '../vocabulary/stopWords';
 import { type Clock, isAfterBetween, readClock } from './readClock';
@@ -31,7 +31,11 @@ function readRangeEnd(tokens: Token[], clock: Clock): Clock | null {
   const connectors = isAfterBetween(tokens, clock.start) ? CONJUNCTIONS : RANGE_CONNECTORS;
   const connector = matchPhrase(tokens, isWrapped ? clock.end + 1 : clock.end, connectors);
   if (!connector) return null;
-  const hourIndex = skipPhrases(tokens, connector.end, HOUR_MARKERS);
+  const hourIndex = skipPhrases(
+    tokens,
+    getKind(tokens, connector.start) === 'word' ? skipSeparators(tokens, connector.end) : connector.end,
+    HOUR_MARKERS,
+  );
   return readClock(tokens, hourIndex) ?? readNamedHour(tokens, hourIndex);
 }
 

@@ -68,6 +68,13 @@ function isVenueContinued(tokens: Token[], index: number, start: number): boolea
     case 'number':
       return getKind(tokens, index - 1) === 'word';
     case 'word':
+      // Only the word after the first can change script, as in قاعة Le Grand.
+      if (
+        index > start + 1 &&
+        getKind(tokens, index - 1) === 'word' &&
+        isLatinWord(tokens, index) !== isLatinWord(tokens, index - 1)
+      )
+        return false;
       return isLatinWord(tokens, index)
         ? isEnglishNameContinued(tokens, index)
         : isArabicNameContinued(tokens, index, start);

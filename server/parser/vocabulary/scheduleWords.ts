@@ -53,8 +53,9 @@ export const PAST_WORDS = createPhraseSet('الماضي, الماضية, الف�
 
 /** Introduces a date or time that is not the event's: a deadline, a birth or a replaced date. */
 export const UNRELATED_SCHEDULE_PHRASES = createPhraseSet(
-  `قبل, أقصاه, آخر موعد, تأكيد, لتأكيد, التأكيد, للتأكيد, الرد, للاعتذار, بدلا من, بدل, رزقنا, رزقني, رزقت, حرر, تاريخ النشر,
-   آخر ظهور, before, rsvp, respond, reply, confirm, instead of, born, last seen, posted, sent`,
+  `قبل, أقصاه, آخر موعد, تأكيد, لتأكيد, التأكيد, للتأكيد, الرد, للاعتذار, بدلا من, بدل, رزقنا, رزقني, رزقت,
+   حرر, تاريخ النشر, آخر ظهور, before, rsvp, respond, reply, confirm, instead of, born, last seen, posted,
+   sent`,
   CONJUNCTION_PREFIXES,
 );
 
@@ -66,8 +67,8 @@ export const SIDE_EVENT_WORDS = createPhraseSet(
 
 /** What follows one of these replaces the date or time that was given before it. */
 export const CORRECTION_PHRASES = createPhraseSet(
-  `تعديل, تصحيح, صار, صارت, ليصبح, ليكون, أقصد, تأجيل, تأجل, تأجلت, أجلنا, تقديم موعد, تغيير, تغير, الموعد الجديد,
-   postponed, moved, rescheduled, changed, new date, correction`,
+  `تعديل, تصحيح, صار, صارت, ليصبح, ليكون, أقصد, تأجيل, تأجل, تأجلت, أجلنا, تقديم موعد, تغيير, تغير,
+   الموعد الجديد, postponed, moved, rescheduled, changed, new date, correction`,
   ['و', 'ب'],
 );
 
@@ -95,8 +96,8 @@ export const TIME_LABELS = createLexicon(
   {
     start:
       'استقبال, الحضور, وصول, يبدأ, تبدأ, بداية, بدء, ابتداء, reception, arrival, arrive, doors, starts, begins',
-    programme: `زفة, العشاء, العشا, الغداء, بوفيه, دخول العروس, دخول العريس, دخول المعرس, الكيك, تغلق, إغلاق, zaffa,
-      zaffah, zaffeh, dinner, buffet, cake, entrance, doors close`,
+    programme: `زفة, العشاء, العشا, الغداء, بوفيه, دخول العروس, دخول العريس, دخول المعرس, الكيك, تغلق,
+      إغلاق, zaffa, zaffah, zaffeh, dinner, buffet, cake, entrance, doors close`,
     end: 'حتى, لغاية, ينتهي, تنتهي, انتهاء, نهاية, ختام, انصراف, until, till, ends, end',
   },
   ARTICLE_PREFIXES,
@@ -117,7 +118,7 @@ export const DAY_PART_HINTS = createLexicon(
 export const PRAYER_PREPOSITIONS = createPhraseSet('بعد, عقب, قبل, مع, وقت, after', CONJUNCTION_PREFIXES);
 export const PRAYER_FILLERS = createPhraseSet('صلاة, أذان, the, al, salat');
 export const PRAYER_NAMES = createPhraseSet(
-  `الصلاة, الفجر, الظهر, العصر, المغرب, العشاء, العشا, الجمعة, التراويح, العيد, fajr, dhuhr, zuhr, asr, maghrib, isha,
-   jumuah, jumu'ah, jummah, juma, friday prayer, friday prayers, taraweeh`,
+  `الصلاة, الفجر, الظهر, العصر, المغرب, العشاء, العشا, الجمعة, التراويح, العيد, fajr, dhuhr, zuhr, asr,
+   maghrib, isha, jumuah, jumu'ah, jummah, juma, friday prayer, friday prayers, taraweeh`,
 );
 export const PRAYER_SUFFIXES = createPhraseSet('مباشرة, prayer, prayers');

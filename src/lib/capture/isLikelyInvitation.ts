@@ -8,7 +8,7 @@ import {
 } from './vocabulary/calendarWords';
 import { COUNTER_PHRASES } from './vocabulary/counterPhrases';
 import { AT_HOME_PHRASES, CARD_PHRASES, WELCOME_PHRASES } from './vocabulary/filterPhrases';
-import { HONORIFICS } from './vocabulary/honorifics';
+import { hasCardLayout } from './vocabulary/hasCardLayout';
 import { HOST_LABELS, INVITATION_VERBS, KINSHIP_WORDS, OPENING_VERBS } from './vocabulary/invitationPhrases';
 import { findPhrases, type Lexicon } from './vocabulary/Lexicon';
 import { LINK_PATTERN } from './vocabulary/linkPattern';
@@ -40,9 +40,9 @@ const MIN_SCORE = 4;
 
 /** The less plainly a text invites, the more each phrase of another kind of text counts against it. */
 const COUNTER_WEIGHTS = {
-  familyFormula: { strong: 4.5, weak: 0.5, conversational: 0 },
-  invitingWording: { strong: 4.5, weak: 1.5, conversational: 0.25 },
-  noInvitingWording: { strong: 4.5, weak: 3, conversational: 2 },
+  formula: { strong: 4.5, weak: 0.5, conversational: 0 },
+  welcome: { strong: 4.5, weak: 1, conversational: 0.25 },
+  none: { strong: 4.5, weak: 3, conversational: 2 },
 };
 
 const NUMERIC_DATE = /[0-9] \/ [0-9]|[0-9] [^\p{L}0-9\s:] [0-9]{1,2} [^\p{L}0-9\s:] [0-9]/u;
@@ -68,32 +68,17 @@ function detectCues(tokens: Token[]): Cues {
   };
 }
 
-/** Returns true if an occasion word begins a line, as in the title of a card, or follows a possessive 's. */
-function hasOccasionHeading(tokens: Token[]): boolean {
-  const words = tokens.filter(
-    ({ kind, key }) => kind !== 'symbol' && key !== 'the' && !CELEBRATION_WORDS.has(key),
-  );
-  return findPhrases(words, OCCASION_PHRASES).some(({ start, end, value }) => {
-    const nextKey = words[end]?.key ?? '';
-    // In زواج القاصرات the occasion is a topic; in زواج الشاب فلان it is an event.
-    const isTopic =
-      nextKey.startsWith('ال') &&
-      isFamilyOccasion(value) &&
-      !KINSHIP_WORDS.has(nextKey) &&
-      !HONORIFICS.has(nextKey);
-    return value !== 'unrelated' && !isTopic && (start === 0 || ['\n', 's'].includes(words[start - 1].key));
-  });
-}
-
 function hasPrimaryCue(tokens: Token[], cues: Cues): boolean {
-  // Banks and ministries write ندعوكم too, so a formula counts only with something to celebrate.
+  // Banks and ministries write ندعوكم too, so a formula counts only with something to celebrate,
+  // or with all the other parts of a card.
+  if (cues.formula && cues.host && cues.date && cues.venue) return true;
   if (cues.formula || cues.welcome) return cues.occasion || cues.celebration;
-  return cues.occasion && (findPhrases(tokens, CARD_PHRASES).length > 1 || hasOccasionHeading(tokens));
+  return cues.occasion && hasCardLayout(tokens);
 }
 
 function getWording(cues: Cues): keyof typeof COUNTER_WEIGHTS {
-  if (cues.formula && cues.familyOccasion) return 'familyFormula';
-  return cues.formula || cues.welcome ? 'invitingWording' : 'noInvitingWording';
+  if (cues.formula) return 'formula';
+  return cues.welcome ? 'welcome' : 'none';
 }
 
 /** Each phrase counts once, since a group chat repeats مبروك under a real invitation. */
