@@ -7,6 +7,7 @@ import {
 } from '../../src/lib/capture/vocabulary/Lexicon';
 import { LINK_PATTERN } from '../../src/lib/capture/vocabulary/linkPattern';
 import { repairMisreadWords } from '../../src/lib/capture/vocabulary/repairMisreadWords';
+import { restoreDateDots } from '../../src/lib/capture/vocabulary/restoreDateDots';
 import { type Token, tokenizeText } from '../../src/lib/capture/vocabulary/tokenizeText';
 import { getKind, MASK_CHARACTER, maskSpans, skipSeparators } from './tokens';
 
@@ -52,7 +53,7 @@ function toArabicLetters(text: string): string {
 
 /** Tokenises `rawText` without the links, message headers and numbers that could be mistaken for a date. */
 export function prepareTokens(rawText: string, isOcrText: boolean): Token[] {
-  const text = redactSensitiveNumbers(isOcrText ? toArabicLetters(rawText) : rawText)
+  const text = redactSensitiveNumbers(isOcrText ? restoreDateDots(toArabicLetters(rawText)) : rawText)
     .replace(LINK_PATTERN, MASK_CHARACTER)
     .replace(MESSAGE_HEADER, '')
     .replace(MISREAD_ZERO, '0')

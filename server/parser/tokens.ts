@@ -3,7 +3,8 @@ import type { Token } from '../../src/lib/capture/vocabulary/tokenizeText';
 
 /** Every search around a token stops after this many tokens, which keeps parsing linear. */
 export const MAX_SEARCH_DISTANCE = 40;
-const MAX_PHRASE_LENGTH = 4;
+/** The longest phrase that is matched backwards, such as تمام الساعة. */
+const MAX_PHRASE_LENGTH = 2;
 
 /** Returns the key at `index`, or an empty string outside the text. */
 export function getKey(tokens: Token[], index: number): string {

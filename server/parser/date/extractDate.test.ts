@@ -77,6 +77,7 @@ describe('extractDate', () => {
   it.each([
     ['the weekday and the Hijri date', 'الجمعة 28/8/1448 الموافق 6/2/2027'],
     ['the weekday and the Gregorian date', 'الجمعة 23/8/1448 الموافق 5/2/2027'],
+    ['the weekday and a date with zeros for dots', 'الجمعة ٢٠٢٧٠٠٢٠٠٥'],
     ['both calendars', 'السبت 28/8/1448 الموافق 5/2/2027'],
     ['a misread weekday and month', 'یوم الجمعد 5 فبرابر 2O27'],
     ['the weekday and a reversed date in mixed digits', 'الجمعة ۲٠2٧-٢-5'],
@@ -87,6 +88,7 @@ describe('extractDate', () => {
   it.each([
     ['nothing confirms the date', '5/2/2027'],
     ['each calendar fits the weekday', 'الجمعة 21/8/1448 الموافق 5/2/2027'],
+    ['the month is unreadable', 'الجمعة 5 فرار 2027'],
     ['the year is misread', '5/2/2037'],
     ['both dates are misread', 'الجمعة 23/8/1448 الموافق 5/72/2027'],
   ])('flags its best guess for OCR text in which %s', (_, text) => {

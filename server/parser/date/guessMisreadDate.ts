@@ -5,12 +5,22 @@ import { createRange } from '../../../src/lib/collection/createRange';
 import { type DateParts, toDateParts } from '../../../src/lib/date/calendarSystem';
 import { addDays, DAYS_PER_WEEK, getWeekdayIndex, type LocalDate } from '../../../src/lib/date/localDate';
 import { findBest } from '../findBest';
+import { readDigits } from '../readNumber';
 import { isClockPart } from '../time/readClock';
-import { getKind } from '../tokens';
-import { type DateEvidence, type DateMention, type DateReading, readInBothCalendars } from './DateMention';
+import { getKind, maskSpans, skipWhile } from '../tokens';
+import {
+  type DateEvidence,
+  type DateMention,
+  type DateReading,
+  getYearSystem,
+  readInBothCalendars,
+} from './DateMention';
 import { USUAL_LEAD_DAY_COUNT } from './interpretDateMentions';
 
 const NUMERIC_DATE_KINDS = ['number', 'symbol', 'number', 'symbol', 'number'];
+const MAX_MONTH_WORD_COUNT = 3;
+/** A card prints its date in two calendars, at most twice. */
+const MAX_DATE_COUNT = 4;
 /** A printed date with this many misread digits says nothing about the real one. */
 const MAX_ERROR_COUNT = 4;
 
@@ -21,6 +31,22 @@ function readUncheckedDate(tokens: Token[], start: number): DateMention | null {
   const [first, month, last] = [0, 2, 4].map((offset) => Number(tokens[start + offset].key));
   const value = readInBothCalendars({ day: Math.min(first, last), month, year: Math.max(first, last) });
   return { start, end: start + NUMERIC_DATE_KINDS.length, value };
+}
+
+/** Reads a day and a year between which the month's name is unreadable. */
+function readDayAndYear(tokens: Token[], start: number): DateMention | null {
+  if (getKind(tokens, start) !== 'number' || getKind(tokens, start + 1) !== 'word') return null;
+  const year = readDigits(
+    tokens,
+    skipWhile(start + 1, 1, (index) => getKind(tokens, index) === 'word'),
+  );
+  const system = year && getYearSystem(year.value);
+  if (!year || !system || year.start - start > MAX_MONTH_WORD_COUNT + 1) return null;
+  return {
+    start,
+    end: year.end,
+    value: [{ system, day: Number(tokens[start].key), month: null, year: year.value }],
+  };
 }
 
 function countDigitErrors(printedValue: number | null, actualValue: number): number {
@@ -56,7 +82,14 @@ export function guessMisreadDate(
   referenceDate: LocalDate,
 ): LocalDate | null {
   const namedDates = dates.filter(({ value }) => value[0].hasMonthName);
-  const mentions = [...namedDates, ...scanTokens(tokens, (index) => readUncheckedDate(tokens, index))];
+  const otherTokens = maskSpans(tokens, namedDates);
+  const otherDates = scanTokens(
+    otherTokens,
+    (index) =>
+      readUncheckedDate(otherTokens, index) ??
+      (weekdays.length > 0 ? readDayAndYear(otherTokens, index) : null),
+  );
+  const mentions = [...namedDates, ...otherDates].slice(0, MAX_DATE_COUNT);
   if (mentions.length === 0) return null;
 
   const referenceWeekday = getWeekdayIndex(referenceDate);

@@ -44,10 +44,11 @@ function listFullReadings(first: number, second: DatePart, third: DatePart): Dat
 
 /** 4/2 is a date; 4-2 and 4.2 are one only after a weekday or a label, since they can be times. */
 function isYearlessDate(tokens: Token[], start: number, second: DatePart): boolean {
+  if (![...SLASHES, '-', '.'].includes(second.separator)) return false;
   const labelEnd = skipSymbols(tokens, start - 1, -1) + 1;
   if (matchPhraseBefore(tokens, labelEnd, HOUR_MARKERS)) return false;
   if (SLASHES.includes(second.separator)) return true;
-  if (!['-', '.'].includes(second.separator) || matchPhrase(tokens, second.end, DAY_PARTS)) return false;
+  if (matchPhrase(tokens, second.end, DAY_PARTS)) return false;
   return Boolean(
     matchPhraseBefore(tokens, labelEnd, WEEKDAYS) ?? matchPhraseBefore(tokens, labelEnd, DATE_LABELS),
   );

@@ -32,9 +32,9 @@ export function reconcileOcrDates(printedDates: PrintedDate[]): Extraction<Local
   if (!best) return null;
   if (best.isConfirmedByOtherCalendar) return { value: best.date, isUncertain: best.leadDayCount < 0 };
 
-  const hasRival = dates.some(
+  const hasAlternative = dates.some(
     (other) => other.date !== best.date && scoreAgreement(other) === scoreAgreement(best),
   );
-  const isConfirmed = countConfirmations(best) > 0 && isPlausible(best) && !hasRival;
+  const isConfirmed = countConfirmations(best) > 0 && isPlausible(best) && !hasAlternative;
   return { value: alignWithWeekday(best), isUncertain: !isConfirmed || isDoubtful(best) };
 }

@@ -53,6 +53,7 @@ describe('extractTimes', () => {
     ['a round timestamp in a chat', 'متصل الآن\nحفل زفاف بدر\n٩:٣٠ م'],
     ['a countdown', 'حفل زفاف\n45\nيوم\n12\nساعة\n09\nدقيقة'],
     ['the era of a date', 'حفل زفاف 2027/2/5 م'],
+    ['the end of a misread date', 'حفل زفاف 2027/72/5 م'],
   ])('ignores %s', (_, text) => {
     expect(parseTimes(text)).toEqual({ startTime: null, endTime: null, isFlagged: false });
   });

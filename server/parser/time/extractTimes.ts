@@ -7,7 +7,15 @@ import type { OccasionType } from '../../../src/lib/event/Event';
 import { type Extraction, NO_VALUE } from '../Extraction';
 import { findBest } from '../findBest';
 import { selectEventMentions } from '../selectEventMentions';
-import { findLastPhrase, getLine, isLineStart, isWholeLine, maskSpans } from '../tokens';
+import {
+  findLastPhrase,
+  getKind,
+  getLine,
+  isLineStart,
+  isWholeLine,
+  maskSpans,
+  skipSymbols,
+} from '../tokens';
 import { DAY_PART_HINTS, TIME_LABELS } from '../vocabulary/scheduleWords';
 import { dropTimestamps } from './dropTimestamps';
 import type { TimeMention } from './findTimeMentions';
@@ -28,7 +36,7 @@ interface TimeContext {
   occasionType: OccasionType | null;
 }
 
-const LABEL_PRIORITIES = { start: 2, none: 1, programme: 0 };
+const LABEL_PRIORITIES = { start: 3, none: 1, programme: 0, end: -Infinity };
 const EVENING_OCCASIONS: (OccasionType | null)[] = ['wedding', 'engagement'];
 const EARLIEST_MORNING_WEDDING_HOUR = 10;
 const MAX_HEADING_LENGTH = 3;
@@ -71,10 +79,20 @@ function isGuessedTime({ clock, endClock }: TimeMention, isDayPartImplied: boole
   return clocks.some(isUnusual) || !(clocks.some(isUnambiguous) || (isDayPartImplied && clock.hour !== 12));
 }
 
+/** Returns true if another time has the same label, or if stray digits follow `start`, as in الساعة 6:310. */
+function hasAlternative(tokens: Token[], times: LabelledTime[], start: LabelledTime): boolean {
+  const hasStrayDigits =
+    start.clock.dayPart === null && getKind(tokens, skipSymbols(tokens, start.end)) === 'number';
+  return (
+    hasStrayDigits ||
+    times.some(({ label, clock }) => label === start.label && clock.hour % 12 !== start.clock.hour % 12)
+  );
+}
+
 /** The start is the reception, not the zaffa or the dinner. A bare hour is in the evening. */
 export function extractTimes(tokens: Token[], mentions: TimeMention[], context: TimeContext): Times {
   const times = labelTimes(tokens, selectEventMentions(tokens, dropTimestamps(tokens, mentions)));
-  const start = findBest(times, ({ label }) => (label === 'end' ? -Infinity : LABEL_PRIORITIES[label]));
+  const start = findBest(times, ({ label }) => LABEL_PRIORITIES[label]);
   const isProgrammeItem = start?.label === 'programme' && isFamilyOccasion(context.occasionType);
   if (!start || (isProgrammeItem && context.hasPrayerTime)) {
     const isUncertain = context.hasPrayerTime || tokens.some(({ key }) => key === 'الساعه');
@@ -89,7 +107,10 @@ export function extractTimes(tokens: Token[], mentions: TimeMention[], context: 
   const isGuess = isGuessedTime(start, hint !== undefined || isEveningEvent);
   const endTime = extractEndTime(times, start, startMinute);
   return {
-    startTime: { value: formatMinute(startMinute), isUncertain: isGuess || isProgrammeItem },
+    startTime: {
+      value: formatMinute(startMinute),
+      isUncertain: isGuess || isProgrammeItem || hasAlternative(tokens, times, start),
+    },
     endTime: { value: endTime, isUncertain: endTime !== null && isGuess },
   };
 }

@@ -98,10 +98,15 @@ export function isAfterBetween(tokens: Token[], start: number): boolean {
   return [start - 1, start - 2].some((index) => ['بين', 'between'].includes(getKey(tokens, index)));
 }
 
+/** The 21 م of 2027/17/21 م is not a time, although the date is too misread to have been masked. */
+function isMisreadDatePart(tokens: Token[], index: number): boolean {
+  return getKey(tokens, index - 1) === '/' && getKind(tokens, index - 2) === 'number';
+}
+
 /** Reads the possible time whose hour is at `start`. */
 export function readClock(tokens: Token[], start: number): Clock | null {
   const hour = readSmallNumber(tokens, start);
-  if (!hour || hour.value > 24) return null;
+  if (!hour || hour.value > 24 || isMisreadDatePart(tokens, start)) return null;
   const spokenMinutes = isAfterBetween(tokens, start) ? null : readSpokenMinutes(tokens, hour.end);
   const minutes = readDigitalMinutes(tokens, hour.end) ?? spokenMinutes;
   if (minutes && Math.abs(minutes.value) > 59) return null;

@@ -16,7 +16,8 @@ const GUEST_GROUPS = createLexicon({ men: 'رجال, men', women: 'نساء, س�
 function formatVenue(tokens: Token[], venue: Span): string {
   const text = joinTokens(tokens, venue)
     .replace(/[^\p{L}\p{M}\p{N}'&.\- ]/gu, ' ')
-    .replace(/ +/g, ' ');
+    .replace(/ +/g, ' ')
+    .trim();
   return hasAttachedPreposition(tokens, venue.start) ? text.replace(/^.\p{M}*/u, '') : text;
 }
 

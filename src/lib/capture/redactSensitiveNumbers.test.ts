@@ -37,6 +37,7 @@ describe('redactSensitiveNumbers', () => {
     '5-2-2027 20:30',
     '7.30 - 10.30',
     '1447-1448',
+    '٢٠٢٧٠١٢٠١٥',
     'https://maps.google.com/?q=24.7136123,46.6753456&cid=12345678901',
   ])('keeps %j', (text) => {
     expect(redactSensitiveNumbers(text)).toBe(text);

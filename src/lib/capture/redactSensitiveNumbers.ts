@@ -3,6 +3,7 @@ import { normalizeText } from '../text/normalizeText';
 import { DAY_PARTS, GREGORIAN_MONTHS, HIJRI_MONTHS, HOUR_MARKERS } from './vocabulary/calendarWords';
 import { listLastKeys, mergeLexicons } from './vocabulary/Lexicon';
 import { LINK_PATTERN } from './vocabulary/linkPattern';
+import { restoreDateDots } from './vocabulary/restoreDateDots';
 
 /** A range of character offsets; `end` is exclusive. */
 interface TextRange {
@@ -92,7 +93,7 @@ function findLongNumbers(text: string): TextRange[] {
 
 /** Removes phone, IBAN and card numbers in any digit set and spacing. Dates, times and links stay intact. */
 export function redactSensitiveNumbers(text: string): string {
-  const textWithoutLinks = maskMatches(toLatinDigits(text), LINK_PATTERN);
+  const textWithoutLinks = maskMatches(toLatinDigits(restoreDateDots(text)), LINK_PATTERN);
   const remainingText = maskMatches(maskMatches(textWithoutLinks, IBAN), DATE_OR_TIME);
   const ranges = [...findRanges(textWithoutLinks, IBAN), ...findLongNumbers(remainingText)];
   ranges.sort((first, second) => first.start - second.start);
