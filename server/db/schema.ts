@@ -79,13 +79,13 @@ export const entries = pgTable(
       .on(table.tribeId, table.date, table.id, table.familyNames, table.city)
       .where(sql`status = 'approved'`),
     index('entries_pending')
-      .on(table.submittedAt)
+      .on(table.submittedAt, table.id)
       .where(sql`status = 'pending'`),
     index('entries_approved')
-      .on(table.approvedAt)
+      .on(table.approvedAt, table.id)
       .where(sql`status = 'approved'`),
     index('entries_rejected')
-      .on(table.rejectedAt)
+      .on(table.rejectedAt, table.id)
       .where(sql`status = 'rejected'`),
     check('entries_approval', sql`status <> 'approved' OR (approved_by, approved_at) IS NOT NULL`),
     check(

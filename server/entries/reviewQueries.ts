@@ -1,4 +1,4 @@
-import { asc, desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { asc, desc, eq, getTableColumns, inArray, type SQL, sql } from 'drizzle-orm';
 
 import { ENTRY_STATUSES, type EntryStatus } from '../../src/lib/api/constants';
 import type { Tribe } from '../../src/lib/api/schemas';
@@ -24,29 +24,35 @@ const REVIEW_COLUMNS = {
 
 /** The longest wait first in the queue; the latest decision first elsewhere. */
 const SORT_ORDERS = {
-  pending: asc(entries.submittedAt),
-  approved: desc(entries.approvedAt),
-  rejected: desc(entries.rejectedAt),
+  pending: [asc(entries.submittedAt), asc(entries.id)],
+  approved: [desc(entries.approvedAt), desc(entries.id)],
+  rejected: [desc(entries.rejectedAt), desc(entries.id)],
 };
 
-/** `pageNumber` starts at 1. */
-export function listReviewEntries(orm: Orm, status: EntryStatus, pageNumber: number): Promise<ReviewEntry[]> {
+function selectReviewEntries(orm: Orm, condition: SQL, sortOrder: SQL[] = []): Promise<ReviewEntry[]> {
   return orm
     .select(REVIEW_COLUMNS)
     .from(entries)
     .innerJoin(tribes, eq(tribes.id, entries.tribeId))
+    .where(condition)
+    .orderBy(...sortOrder);
+}
+
+/** `pageNumber` starts at 1. */
+export function listReviewEntries(orm: Orm, status: EntryStatus, pageNumber: number): Promise<ReviewEntry[]> {
+  // Paging over ids alone skips rows in the index, without joining or counting for each of them.
+  const pageIds = orm
+    .select({ id: entries.id })
+    .from(entries)
     .where(eq(entries.status, status))
-    .orderBy(SORT_ORDERS[status], entries.id)
+    .orderBy(...SORT_ORDERS[status])
     .offset((pageNumber - 1) * REVIEW_PAGE_SIZE)
     .limit(REVIEW_PAGE_SIZE);
+  return selectReviewEntries(orm, inArray(entries.id, pageIds), SORT_ORDERS[status]);
 }
 
 export async function findReviewEntry(orm: Orm, entryId: string): Promise<ReviewEntry | undefined> {
-  const [entry] = await orm
-    .select(REVIEW_COLUMNS)
-    .from(entries)
-    .innerJoin(tribes, eq(tribes.id, entries.tribeId))
-    .where(eq(entries.id, entryId));
+  const [entry] = await selectReviewEntries(orm, eq(entries.id, entryId));
   return entry;
 }
 
