@@ -1,4 +1,5 @@
 process.env.TZ = 'Asia/Riyadh';
+process.env.EXPO_PUBLIC_API_URL = 'https://api.example.com';
 
 const moduleNameMapper = {
   '^@/(.*)$': '<rootDir>/src/$1',

@@ -1,8 +1,8 @@
 import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './e2e/findChromium';
-import { API_PORT, PREVIEW_PORT } from './e2e/ports';
 import type { AppOptions } from './e2e/fixtures';
+import { API_PORT, PREVIEW_PORT } from './e2e/ports';
 
 const SCREENSHOT_VARIANTS = [
   { appLocale: 'ar', colorScheme: 'light', viewport: { width: 390, height: 844 } },
@@ -25,6 +25,7 @@ export default defineConfig<AppOptions>({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e/flows' },
+    { name: 'bench', testDir: 'bench/screens' },
     ...SCREENSHOT_VARIANTS.map((variant) => ({
       name: `screenshots-${variant.appLocale}-${variant.colorScheme}-${variant.viewport.width}`,
       testDir: 'e2e/screenshots',

@@ -16,8 +16,8 @@ const SAFE_AREA_INSETS = { top: 47, bottom: 24 };
 export interface LaunchOptions {
   path?: string;
   events?: Event[] | 'samples';
-  /** The time at launch; the clock then runs. */
-  now?: Date;
+  /** The time at launch; the clock then runs. Null keeps the real clock. */
+  now?: Date | null;
   /** Initial localStorage entries, which hold the app's settings and the state of the fakes. */
   storage?: Record<string, string>;
 }
@@ -40,7 +40,7 @@ export class AppPage {
   async launchApp({ path = '/', events, now = TEST_NOW, storage }: LaunchOptions = {}) {
     const session = await this.page.context().newCDPSession(this.page);
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
-    await this.page.clock.setSystemTime(now);
+    if (now) await this.page.clock.setSystemTime(now);
     await this.initializeStorage({
       preferences: JSON.stringify({ locale: this.localizer.locale }),
       installation: JSON.stringify({ isOnboarded: true }),

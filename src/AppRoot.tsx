@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { AppProviders } from '@/components/shell/AppProviders';
 import type { AppContext } from '@/workflows/AppContext';
 
-const ROUTES = require.context('./app');
+import { ROUTES } from './routes';
 
 export function AppRoot({ context }: { context: AppContext }): ReactNode {
   return (

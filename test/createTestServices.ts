@@ -1,15 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
+// Imported instead of Jest's global, so that the benchmarks can use these services too.
+import { fn } from 'jest-mock';
+
 import { createAppContext } from '@/createAppContext';
-import type { Services } from '@/services/Services';
 import type { SnapshotFile } from '@/services/CloudStorage';
-import { createFakeCloudStorage } from './fakes/createFakeCloudStorage';
+import type { Services } from '@/services/Services';
 import type { IncomingShare, PickedFile } from '@/services/SharingService';
 import { loadStoredState } from '@/workflows/loadStoredState';
 
 import { createFakePushService } from '../dev/createFakePushService';
 import { createBufferedEmitter } from './fakes/createBufferedEmitter';
 import { createFakeApi } from './fakes/createFakeApi';
+import { createFakeCloudStorage } from './fakes/createFakeCloudStorage';
 import { createFakeImageStore } from './fakes/createFakeImageStore';
 import { createFakeKeyValueStorage } from './fakes/createFakeKeyValueStorage';
 import { createFakeNetworkStatus } from './fakes/createFakeNetworkStatus';
@@ -24,10 +27,10 @@ export async function createTestServices() {
   const network = createFakeNetworkStatus();
   const shares = createBufferedEmitter<IncomingShare>();
   const sharing = {
-    shareText: jest.fn(async () => {}),
-    shareZipFile: jest.fn(async (_file: SnapshotFile) => {}),
+    shareText: fn(async () => {}),
+    shareZipFile: fn(async (_file: SnapshotFile) => {}),
     deleteSharedFiles: async () => {},
-    pickFile: jest.fn(async (): Promise<PickedFile> => 'cancelled'),
+    pickFile: fn(async (): Promise<PickedFile> => 'cancelled'),
     subscribeToIncomingShares: shares.addListener,
     emitShare: shares.emitValue,
   };
@@ -38,7 +41,7 @@ export async function createTestServices() {
       storeUrl: 'https://store.example.com/mawajeeb',
       contactEmail: 'help@example.com',
     },
-    openDatabase: jest.fn(async () => connection),
+    openDatabase: fn(async () => connection),
     keyValueStorage: createFakeKeyValueStorage(),
     tokenStorage: createFakeKeyValueStorage(),
     imageStore: createFakeImageStore(),
@@ -48,16 +51,16 @@ export async function createTestServices() {
     sharing,
     systemSettings: {
       regionCode: 'SA',
-      openAppSettings: jest.fn(async () => {}),
-      openExactAlarmSettings: jest.fn(async () => {}),
-      setAppearance: jest.fn(),
+      openAppSettings: fn(async () => {}),
+      openExactAlarmSettings: fn(async () => {}),
+      setAppearance: fn(),
     },
     network,
     apiTransport: createFakeApi(network),
     cloudStorage: createFakeCloudStorage(),
     push: createFakePushService(),
     createUuid: (): string => randomUUID(),
-    logError: jest.fn(),
+    logError: fn(),
   } satisfies Services;
 }
 

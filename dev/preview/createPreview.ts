@@ -17,6 +17,8 @@ export interface Preview {
   services: PreviewServices;
   storeEvents(events: Event[]): Promise<void>;
   loadSampleEvents(): Promise<void>;
+  /** Does what a return to the foreground does. */
+  reopenApp(): Promise<void>;
   /** Adds the sample to the photo library and reopens the app. */
   addSampleScreenshot(name: SampleName): Promise<void>;
   shareSampleImages(names: SampleName[]): void;
@@ -47,6 +49,7 @@ export function createPreview(): Preview {
         context,
         buildSampleEvents(toLocalDate(new Date()), context.preferencesStore.getState().locale),
       ),
+    reopenApp: () => refreshApp(context),
     async addSampleScreenshot(name) {
       services.photoLibrary.addScreenshot(getSampleImageUri(name));
       await refreshApp(context);

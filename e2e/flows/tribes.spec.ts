@@ -35,7 +35,7 @@ test('a registered wedding is pending, and appears in the calendar only once app
   const suffix = randomInt(1_000_000, 10_000_000);
   const groomFamilyName = `آل ناصر ${suffix}`;
   const publicEntry = page.getByText(groomFamilyName).filter({ visible: true });
-  await app.launchApp({ path: '/tribes', now: new Date() });
+  await app.launchApp({ path: '/tribes', now: null });
   await app.pressButton('اختر قبيلتك');
   await app.pressButton('عتيبة');
 

@@ -53,7 +53,7 @@ test('review', async ({ app, page }) => {
   await captureScreen(app, 'review-image');
   await app.pressButton(app.t('common.close'));
   await app.pressButton(app.t('common.save'));
-  await captureScreen(app, 'detail-with-image');
+  await captureScreen(app, 'detail-with-image', app.t('capture.image.message'));
   await app.pressButton(app.t('review.rawText'));
   await captureScreen(app, 'review-text');
 });
@@ -61,10 +61,10 @@ test('review', async ({ app, page }) => {
 test('reading a batch', async ({ app, page }) => {
   await app.launchApp({ events: 'samples' });
   await page.evaluate(() => window.preview.shareSampleText('graduation'));
-  await captureScreen(app, 'review-from-text');
+  await captureScreen(app, 'review-from-text', app.t('event.occasion.graduation'));
   await app.pressButton(app.t('common.close'));
   await shareCards(app, undefined, 3);
-  await captureScreen(app, 'review-reading');
+  await captureScreen(app, 'review-reading', app.t('review.status.reading.message'));
   await app.pressButton(app.t('common.close'));
   await captureScreen(app, 'home-drafts');
   await app.openField(app.t('review.draftCount', { count: 4 }));
@@ -76,29 +76,29 @@ test('offline, then parsing', async ({ app, page }) => {
   await app.launchApp();
   await app.setOnline(false);
   await shareCards(app, RECOGNIZED);
-  await captureScreen(app, 'review-offline');
+  await captureScreen(app, 'review-offline', app.t('review.status.offline.title'));
   await app.setOnline(true);
-  await captureScreen(app, 'review-parsing');
+  await captureScreen(app, 'review-parsing', app.t('review.status.parsing.title'));
 });
 
 test('possible duplicate', async ({ app, page }) => {
   await page.route('**/parse', (route) => route.fulfill({ json: PARSED_INVITATION }));
   await app.launchApp({ events: 'samples' });
   await shareCards(app, RECOGNIZED);
-  await captureScreen(app, 'review-duplicate');
+  await captureScreen(app, 'review-duplicate', app.t('review.duplicate'));
 });
 
-const FAILURES = {
-  'no-text': { status: 'recognized', text: '' },
-  unreadable: { status: 'unreadable' },
-  unsupported: { status: 'unsupported' },
-} as const;
+const FAILURES = [
+  ['noText', { status: 'recognized', text: '' }],
+  ['unreadable', { status: 'unreadable' }],
+  ['unsupported', { status: 'unsupported' }],
+] as const;
 
-for (const [name, result] of Object.entries(FAILURES)) {
+for (const [name, result] of FAILURES) {
   test(`recognition: ${name}`, async ({ app }) => {
     await app.launchApp();
     await shareCards(app, result);
-    await captureScreen(app, `review-${name}`);
+    await captureScreen(app, `review-${name}`, app.t(`review.status.${name}.title`));
   });
 }
 
@@ -109,8 +109,8 @@ test.describe(() => {
     await page.route('**/parse', (route) => route.fulfill({ status: 500, json: SERVER_ERROR }));
     await app.launchApp();
     await shareCards(app, RECOGNIZED);
-    await captureScreen(app, 'review-waiting');
+    await captureScreen(app, 'review-waiting', app.t('review.status.waiting.title'));
     for (let retryCount = 0; retryCount < 3; retryCount += 1) await app.pressButton(app.t('common.retry'));
-    await captureScreen(app, 'review-retries-exhausted');
+    await captureScreen(app, 'review-retries-exhausted', app.t('review.status.retriesExhausted.title'));
   });
 });

@@ -13,8 +13,12 @@ async function writeStableScreenshot(page: Page, path: string) {
   await expect.poll(isStable, { intervals: [250] }).toBe(true);
 }
 
-/** Writes `screenshots/<variant>/<name>.png`, and fails on a serious or critical accessibility finding. */
-export async function captureScreen({ page }: { page: Page }, name: string) {
+/**
+ * Writes `screenshots/<variant>/<name>.png`, and fails on a serious or critical accessibility finding.
+ * `expectedText` identifies a state that takes time to arrive.
+ */
+export async function captureScreen({ page }: { page: Page }, name: string, expectedText?: string) {
+  if (expectedText) await expect(page.getByText(expectedText, { exact: true })).toBeVisible();
   const variant = test.info().project.name.replace('screenshots-', '');
   await writeStableScreenshot(page, `screenshots/${variant}/${name}.png`);
 

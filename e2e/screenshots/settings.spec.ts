@@ -34,7 +34,7 @@ test('settings without permissions', async ({ app }) => {
 
 test('sync states', async ({ app, page }) => {
   await app.launchApp({ path: '/sync' });
-  await captureScreen(app, 'sync');
+  await captureScreen(app, 'sync', app.t('sync.status.upToDate.explanation'));
   for (const status of [
     'working',
     'unavailable',
@@ -57,9 +57,9 @@ test('import', async ({ app }) => {
   const pickBackup = () => app.openField(app.t('backup.import'));
   await app.launchApp({ path: '/sync' });
   await app.chooseFile(pickBackup, 'assets/icon.png');
-  await captureScreen(app, 'import-wrong-file');
+  await captureScreen(app, 'import-wrong-file', app.t('backup.errors.wrongFile'));
   await app.chooseFile(pickBackup, 'test/fixtures/snapshot-v1.zip');
-  await captureScreen(app, 'import-summary');
+  await captureScreen(app, 'import-summary', app.t('backup.importNote'));
 });
 
 test('delete all', async ({ app }) => {

@@ -37,7 +37,7 @@ test('first visit', async ({ app }) => {
   await captureScreen(app, 'tribes-countries');
   await app.selectOption(app.t('tribes.countries.SA'));
   await app.pressButton(app.t('tribes.chooseTribe'));
-  await captureScreen(app, 'tribes-picker');
+  await captureScreen(app, 'tribes-picker', app.t('tribes.unlisted.title'));
   await app.enterText(app.t('tribes.search'), 'xyz');
   await captureScreen(app, 'tribes-unlisted');
 });
@@ -51,9 +51,9 @@ test('month, online and offline', async ({ app }) => {
   await app.setOnline(false);
   await app.page.evaluate(() => window.preview.services.push.emitMessage());
   await app.getControl('heading', app.t('tribes.title')).scrollIntoViewIfNeeded();
-  await captureScreen(app, 'tribes-cached');
+  await captureScreen(app, 'tribes-cached', app.t('network.cachedOffline'));
   await app.pressButton(app.t('date.nextMonth'));
-  await captureScreen(app, 'tribes-connect-to-view');
+  await captureScreen(app, 'tribes-connect-to-view', app.t('network.connectToView'));
 });
 
 test('loading and server error', async ({ app, page }) => {
@@ -64,7 +64,7 @@ test('loading and server error', async ({ app, page }) => {
   await app.pressButton(app.t('date.nextMonth'));
   await captureScreen(app, 'tribes-loading');
   await app.pressButton(app.t('date.nextMonth'));
-  await captureScreen(app, 'tribes-error');
+  await captureScreen(app, 'tribes-error', app.t('network.loadFailed'));
 });
 
 test('registration', async ({ app, page }) => {
@@ -96,10 +96,10 @@ test('registration', async ({ app, page }) => {
   await captureScreen(app, 'registration-code');
   await app.enterText(app.t('verification.code'), '482913');
   await app.pressButton(app.t('registration.submit'));
-  await captureScreen(app, 'registration-wrong-code');
+  await captureScreen(app, 'registration-wrong-code', wrongCode.message);
   await app.enterText(app.t('verification.code'), '482914');
   await app.pressButton(app.t('registration.submit'));
-  await captureScreen(app, 'registration-done');
+  await captureScreen(app, 'registration-done', app.t('registration.done.title'));
 });
 
 test('submissions', async ({ app }) => {

@@ -20,6 +20,8 @@ interface SyncDescription {
   /** A phone's own backup is never called sync. */
   featureName: string;
   summary: string;
+  /** When the last sync finished, if the data is up to date. */
+  time: string | null;
   explanation: string;
 }
 
@@ -35,7 +37,8 @@ export function useSyncStatus(): SyncDescription {
   return {
     status,
     featureName: t(`sync.featureName.${kind}`),
-    summary: t(`sync.status.${status}.summary`, { time: formatTimestamp(activity.finishedAt, today) }),
+    summary: t(`sync.status.${status}.summary`),
+    time: status === 'upToDate' ? formatTimestamp(activity.finishedAt, today) : null,
     explanation: t(`sync.status.${status}.explanation`),
   };
 }

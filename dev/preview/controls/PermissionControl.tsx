@@ -2,7 +2,6 @@ import type { FakePermissionStore } from '@test/fakes/createFakePermission';
 import { type ReactNode, useSyncExternalStore } from 'react';
 
 import type { PermissionStatus } from '@/services/PermissionStatus';
-import { refreshApp } from '@/workflows/refreshApp';
 
 import type { Preview } from '../createPreview';
 import { SelectControl } from './SelectControl';
@@ -21,7 +20,7 @@ export function PermissionControl({ label, store, preview }: PermissionControlPr
 
   const changePermission = (permission: PermissionStatus): void => {
     store.setState({ permission });
-    void refreshApp(preview.context);
+    void preview.reopenApp();
   };
 
   return <SelectControl label={label} options={PERMISSIONS} value={value} onChange={changePermission} />;

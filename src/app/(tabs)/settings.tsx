@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import Share from 'lucide-react-native/icons/share-2';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 
 import { AutoCaptureRow } from '@/components/capture/AutoCaptureRow';
 import { DisplayPanel } from '@/components/settings/DisplayPanel';
 import { RemindersPanel } from '@/components/settings/RemindersPanel';
-import Trash from 'lucide-react-native/icons/trash-2';
 import { SyncStatusRow } from '@/components/settings/syncStatusViews';
 import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';

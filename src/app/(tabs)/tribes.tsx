@@ -2,8 +2,8 @@ import { router, useFocusEffect } from 'expo-router';
 import Inbox from 'lucide-react-native/icons/inbox';
 import { type ReactNode, useCallback, useState } from 'react';
 
-import { TribeCalendar } from '@/components/tribes/TribeCalendar';
 import { RequestFailureView, StaleDataBanner } from '@/components/tribes/requestStates';
+import { TribeCalendar } from '@/components/tribes/TribeCalendar';
 import { openTribePicker, TribeSelector } from '@/components/tribes/TribeSelector';
 import { TribesIllustration } from '@/components/tribes/TribesIllustration';
 import { Button } from '@/components/ui/Button';
@@ -28,7 +28,7 @@ function TribesHeader({ fetchedAt }: { fetchedAt?: number }): ReactNode {
       subtitle={
         fetchedAt === undefined
           ? t('tribes.subtitle')
-          : t('tribes.updatedAt', { time: formatTimestamp(fetchedAt, today) })
+          : t('network.updatedAt', { time: formatTimestamp(fetchedAt, today) })
       }
       trailing={
         <IconButton

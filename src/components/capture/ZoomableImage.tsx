@@ -20,7 +20,8 @@ export function ZoomableImage({ uri, label }: { uri: string; label: string }): R
         <ResumableZoom maxScale={MAX_SCALE} extendGestures>
           <Image
             source={uri}
-            alt={label}
+            accessible
+            accessibilityLabel={label}
             contentFit="contain"
             cachePolicy="memory"
             allowDownscaling={false}

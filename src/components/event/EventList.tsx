@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useToday } from '@/hooks/useClock';
 import { useLocalizer } from '@/hooks/useLocalizer';
@@ -22,6 +22,9 @@ function MonthLabel({ date, isPast }: { date: LocalDate | null; isPast: boolean 
     </View>
   );
 }
+
+/** FlashList cannot stretch its empty state, so this part of the window stands for the free space. */
+const EMPTY_STATE_HEIGHT_RATIO = 0.58;
 
 const LIST_OPTIONS: Partial<FlashListProps<EventListItem>> = {
   keyExtractor: (item) => item.key,
@@ -49,6 +52,7 @@ export function EventList({
   bottomPadding,
 }: EventListProps): ReactNode {
   const today = useToday();
+  const windowHeight = useWindowDimensions().height;
   const items = buildEventListItems(events, today);
 
   const renderItem = ({ item }: { item: EventListItem }): ReactElement =>
@@ -71,7 +75,11 @@ export function EventList({
       data={items}
       renderItem={renderItem}
       ListHeaderComponent={<View style={styles.section}>{header}</View>}
-      ListEmptyComponent={<View style={styles.section}>{emptyState}</View>}
+      ListEmptyComponent={
+        <View style={[styles.section, { minHeight: windowHeight * EMPTY_STATE_HEIGHT_RATIO }]}>
+          {emptyState}
+        </View>
+      }
       contentContainerStyle={{ paddingBottom: bottomPadding }}
     />
   );

@@ -32,7 +32,7 @@ export function SubjectNameField(): ReactNode {
   return (
     <FormTextField
       name="subjectName"
-      label={t(`form.subjectName.${occasionType ?? 'other'}`)}
+      label={t(`form.subjectName.${occasionType ?? 'unknown'}`)}
       placeholder={t('form.subjectNamePlaceholder')}
       autoCapitalize="words"
       autoCorrect={false}

@@ -33,7 +33,7 @@ export function OnboardingStep({
         {header}
         <View style={styles.body}>
           {illustration}
-          <View>
+          <View style={styles.text}>
             <AppText variant={titleVariant} role="heading" isCentered>
               {title}
             </AppText>
@@ -51,5 +51,6 @@ export function OnboardingStep({
 
 const styles = StyleSheet.create({
   content: { paddingTop: SPACING.md, paddingBottom: SPACING.lg },
+  text: { maxWidth: 320, alignSelf: 'center', gap: SPACING.xs },
   body: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xl },
 });

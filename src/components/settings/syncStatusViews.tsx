@@ -14,6 +14,7 @@ import { type DisplayedSyncStatus, useSyncStatus } from '@/hooks/useSyncStatus';
 import { useWorkflow } from '@/hooks/useWorkflow';
 import { syncSnapshots } from '@/workflows/sync/syncSnapshots';
 
+import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import type { Tone } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
@@ -32,12 +33,13 @@ const STATUS_STYLES: Record<DisplayedSyncStatus, { icon: LucideIcon; tone: Tone 
 };
 
 export function SyncStatusRow(): ReactNode {
-  const { status, featureName, summary } = useSyncStatus();
+  const { formatList } = useLocalizer();
+  const { status, featureName, summary, time } = useSyncStatus();
   return (
     <ListRow
       {...STATUS_STYLES[status]}
       title={featureName}
-      subtitle={summary}
+      subtitle={formatList([summary, time])}
       onPress={() => router.navigate('/sync')}
     />
   );
@@ -45,7 +47,7 @@ export function SyncStatusRow(): ReactNode {
 
 export function SyncStatusView(): ReactNode {
   const { t } = useLocalizer();
-  const { status, summary, explanation } = useSyncStatus();
+  const { status, summary, time, explanation } = useSyncStatus();
   const { mutate: retrySync } = useWorkflow(syncSnapshots);
   const { icon, tone } = STATUS_STYLES[status];
 
@@ -53,6 +55,11 @@ export function SyncStatusView(): ReactNode {
     <View>
       <StatusView icon={icon} tone={tone} title={summary} message={explanation}>
         {tone === 'warning' && <Button label={t('common.retry')} onPress={retrySync} />}
+        {time !== null && (
+          <AppText variant="captionStrong" color="success" isCentered>
+            {t('network.updatedAt', { time })}
+          </AppText>
+        )}
       </StatusView>
     </View>
   );

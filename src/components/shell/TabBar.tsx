@@ -18,6 +18,7 @@ import { Icon } from '../ui/Icon';
 import { SlidingSelection } from '../ui/SlidingSelection';
 import { TAB_BAR_HEIGHT, useTabBarOffset } from '../ui/TabScreen';
 import { Touchable } from '../ui/Touchable';
+import { TabBarScrim } from './TabBarScrim';
 
 const TABS = {
   index: { icon: Mails, hasAddButton: true },
@@ -63,29 +64,32 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   };
 
   return (
-    <View style={[styles.container, { bottom }]}>
-      <View role="tablist" style={styles.bar}>
-        <SlidingSelection
-          selectedIndex={state.index}
-          indicatorStyle={styles.indicator}
-          itemStyle={styles.item}
-        >
-          {tabNames.map((name, index) => (
-            <TabButton
-              key={name}
-              name={name}
-              isSelected={index === state.index}
-              onPress={() => selectTab(name)}
-            />
-          ))}
-        </SlidingSelection>
+    <>
+      <TabBarScrim />{' '}
+      <View style={[styles.container, { bottom }]}>
+        <View role="tablist" style={styles.bar}>
+          <SlidingSelection
+            selectedIndex={state.index}
+            indicatorStyle={styles.indicator}
+            itemStyle={styles.item}
+          >
+            {tabNames.map((name, index) => (
+              <TabButton
+                key={name}
+                name={name}
+                isSelected={index === state.index}
+                onPress={() => selectTab(name)}
+              />
+            ))}
+          </SlidingSelection>
+        </View>
+        {TABS[tabNames[state.index]].hasAddButton && (
+          <Touchable aria-label={t('event.add')} onPress={addEvent} style={styles.addButton}>
+            <Icon icon={Plus} size="xl" color="onPrimary" />
+          </Touchable>
+        )}
       </View>
-      {TABS[tabNames[state.index]].hasAddButton && (
-        <Touchable aria-label={t('event.add')} onPress={addEvent} style={styles.addButton}>
-          <Icon icon={Plus} size="xl" color="onPrimary" />
-        </Touchable>
-      )}
-    </View>
+    </>
   );
 }
 

@@ -97,18 +97,26 @@ export function RegistrationFields({ control, tribeId }: RegistrationFieldsProps
     placeholder: t('registration.familyPlaceholder'),
     autoCapitalize: 'words',
     autoCorrect: false,
+    style: styles.nameField,
   } as const;
 
   return (
     <>
       <TribeField />
       <WeddingDateField control={control} tribeId={tribeId} />
-      <TextField {...groomFamilyName} {...nameProps} label={t('registration.groomFamilyName')} />
-      <TextField {...brideFamilyName} {...nameProps} label={t('registration.brideFamilyName')} />
+      <View style={styles.row}>
+        {' '}
+        <TextField {...groomFamilyName} {...nameProps} label={t('registration.groomFamilyName')} />
+        <TextField {...brideFamilyName} {...nameProps} label={t('registration.brideFamilyName')} />
+      </View>{' '}
       <TextField {...city} label={t('registration.city')} icon={MapPin} autoCapitalize="words" />
       <PhoneField {...phone} />
     </>
   );
 }
 
-const styles = StyleSheet.create({ dateField: { gap: SPACING.xs } });
+const styles = StyleSheet.create({
+  dateField: { gap: SPACING.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: SPACING.lg },
+  nameField: { flexGrow: 1, flexBasis: 160 },
+});

@@ -78,5 +78,5 @@ export function TribeSelector(): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  field: { flexGrow: 1, minWidth: '40%' },
+  field: { flexGrow: 1, flexBasis: 140 },
 });

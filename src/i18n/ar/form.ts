@@ -10,6 +10,7 @@ export const form = {
     graduation: 'اسم الخريج أو الخريجة',
     dinner: 'اسم ضيف الشرف',
     other: 'اسم المناسبة',
+    unknown: 'الاسم',
   },
   subjectNamePlaceholder: 'اكتب الاسم',
   hosts: 'الداعون',

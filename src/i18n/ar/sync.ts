@@ -3,7 +3,7 @@ export const sync = {
   status: {
     working: { summary: 'نحدّث نسختك…', explanation: 'يمكنك متابعة استخدام التطبيق.' },
     upToDate: {
-      summary: 'محفوظة في iCloud، {{time}}',
+      summary: 'محفوظة في iCloud',
       explanation: 'تصل دعواتك إلى أجهزتك الأخرى، وتعود إن غيّرت جوالك. الصور تبقى على هذا الجوال.',
     },
     deviceBackup: {

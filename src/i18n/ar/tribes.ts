@@ -6,6 +6,7 @@ export const network = {
   loadFailed: 'تعذّر التحميل',
   cachedOffline: 'لا اتصال، وهذا آخر ما وصلنا.',
   cachedFailure: 'تعذّر التحديث، وهذا آخر ما وصلنا.',
+  updatedAt: 'آخر تحديث {{time}}',
   refresh: 'حدّث',
   retryAfter_one: 'يلزم الانتظار دقيقة.',
   retryAfter_two: 'يلزم الانتظار دقيقتين.',
@@ -17,7 +18,6 @@ export const network = {
 export const tribes = {
   title: 'زواجات القبيلة',
   subtitle: 'اعرف الليالي المزدحمة قبل أن تحجز',
-  updatedAt: 'آخر تحديث {{time}}',
   country: 'الدولة',
   countries: { SA: 'السعودية', AE: 'الإمارات', KW: 'الكويت', QA: 'قطر', BH: 'البحرين', OM: 'عُمان' },
   tribe: 'القبيلة',

@@ -10,6 +10,7 @@ export const form = {
     graduation: 'Graduate’s name',
     dinner: 'Guest of honour',
     other: 'Event name',
+    unknown: 'Name',
   },
   subjectNamePlaceholder: 'Type the name',
   hosts: 'Hosts',

@@ -3,7 +3,7 @@ export const sync = {
   status: {
     working: { summary: 'Updating your copy…', explanation: 'You can keep using the app.' },
     upToDate: {
-      summary: 'Up to date in iCloud, {{time}}',
+      summary: 'Up to date in iCloud',
       explanation:
         'Your invitations reach your other devices and return on a new phone. Images stay on this phone.',
     },

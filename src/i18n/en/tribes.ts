@@ -6,6 +6,7 @@ export const network = {
   loadFailed: 'Could not load',
   cachedOffline: 'No connection. This is the last update.',
   cachedFailure: 'Could not refresh. This is the last update.',
+  updatedAt: 'Updated at {{time}}',
   refresh: 'Refresh',
   retryAfter_one: 'The wait is one minute.',
   retryAfter_other: 'The wait is {{count, digits}} minutes.',
@@ -14,7 +15,6 @@ export const network = {
 export const tribes = {
   title: 'Tribe weddings',
   subtitle: 'See the busy nights before you book',
-  updatedAt: 'Updated at {{time}}',
   country: 'Country',
   countries: { SA: 'Saudi Arabia', AE: 'UAE', KW: 'Kuwait', QA: 'Qatar', BH: 'Bahrain', OM: 'Oman' },
   tribe: 'Tribe',

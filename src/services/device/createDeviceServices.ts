@@ -1,9 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
+import { Platform } from 'react-native';
 
 import { createHttpTransport } from '../api/ApiTransport';
 import type { Services } from '../Services';
+import { createAndroidBackupStorage } from './createAndroidBackupStorage';
 import { createDeviceImageStore } from './createDeviceImageStore';
 import { createDeviceNetworkStatus } from './createDeviceNetworkStatus';
 import { createDeviceNotificationService } from './createDeviceNotificationService';
@@ -12,8 +14,6 @@ import { createDeviceSharingService } from './createDeviceSharingService';
 import { createDeviceSystemSettings } from './createDeviceSystemSettings';
 import { createDeviceTextRecognizer } from './createDeviceTextRecognizer';
 import { createDeviceTokenStorage } from './createDeviceTokenStorage';
-import { Platform } from 'react-native';
-import { createAndroidBackupStorage } from './createAndroidBackupStorage';
 import { createICloudStorage } from './createICloudStorage';
 import { openDeviceDatabase } from './openDeviceDatabase';
 
