@@ -21,7 +21,7 @@ function buildSpawnOptions(environment = {}) {
 }
 
 function runScript(scriptArguments: string[], environment = {}) {
-  return spawnSync(process.execPath, ['--import', 'tsx', ...scriptArguments], {
+  return spawnSync(process.execPath, ['--require', 'tsx/cjs', ...scriptArguments], {
     ...buildSpawnOptions(environment),
     encoding: 'utf8',
   });
@@ -38,7 +38,11 @@ describe('main.ts', () => {
   it('finishes a request in progress before it exits on SIGTERM', async () => {
     const gateway = createServer().unref();
     const environment = { KANNEL_URL: `http://127.0.0.1:${await listenOnLoopback(gateway)}` };
-    const child = spawn(process.execPath, ['--import', 'tsx', 'main.ts'], buildSpawnOptions(environment));
+    const child = spawn(
+      process.execPath,
+      ['--require', 'tsx/cjs', 'main.ts'],
+      buildSpawnOptions(environment),
+    );
     const exit = once(child, 'exit');
     const origin = await waitForOutput(child, LOOPBACK_ORIGIN);
     const response = fetch(`${origin}/otp/send`, {
