@@ -35,6 +35,7 @@ const COUNTDOWN_UNITS = ['يوم, أيام, days', 'ساعة, ساعات, hours'
 
 /** Reads the days, hours and minutes that a web invitation counts down. */
 function readCountdown(tokens: Token[], start: number): Span | null {
+  if (tokens[start].kind !== 'number') return null;
   let end = start;
   for (const units of COUNTDOWN_UNITS) {
     const index = end === start ? start : skipSeparators(tokens, end);

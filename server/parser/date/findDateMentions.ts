@@ -1,6 +1,7 @@
 import { WEEKDAYS } from '../../../src/lib/capture/vocabulary/calendarWords';
 import { matchPhrase, scanTokens } from '../../../src/lib/capture/vocabulary/Lexicon';
 import type { Token } from '../../../src/lib/capture/vocabulary/tokenizeText';
+import { readNumber } from '../readNumber';
 import { getKey, getKind, matchPhraseBefore } from '../tokens';
 import { UNIT_WORDS } from '../vocabulary/numberWords';
 import { DATE_LABELS, EID_NAMES, RELATIVE_MONTHS } from '../vocabulary/scheduleWords';
@@ -26,7 +27,7 @@ function readEidDate(tokens: Token[], start: number): DateMention | null {
 
 /** Reads a day without a month's name, as in يوم 15 and العاشر من الشهر القادم. */
 function readDayOnly(tokens: Token[], start: number): DateMention | null {
-  const day = readDay(tokens, start);
+  const day = readNumber(tokens, start);
   if (!day) return null;
   const month = matchPhrase(tokens, skipPreposition(tokens, day.end), RELATIVE_MONTHS);
   const isIntroduced =
@@ -36,6 +37,8 @@ function readDayOnly(tokens: Token[], start: number): DateMention | null {
   const isOrdinalDay =
     ['يوم', 'اليوم'].includes(getKey(tokens, start - 1)) && getKey(tokens, start).startsWith('ال');
   if (!month && !isOrdinalDay && !(isIntroduced && getKind(tokens, start) === 'number')) return null;
+  if (!readDay(tokens, start)) return null;
+
   const value = readInBothCalendars({
     day: day.value,
     month: null,

@@ -16,6 +16,7 @@ const MAX_NUMBER_LENGTH = 3;
 
 /** Reads a month's name, or its number as in شهر عشرة. */
 function readMonth(tokens: Token[], start: number): Month | null {
+  if (tokens[start].kind !== 'word') return null;
   const gregorianMonth = matchPhrase(tokens, start, GREGORIAN_MONTHS);
   if (gregorianMonth) return { ...gregorianMonth, systems: ['gregorian'] };
   const hijriMonth = matchPhrase(tokens, start, HIJRI_MONTHS);

@@ -71,17 +71,17 @@ function createMention(tokens: Token[], { start, end, value }: DateMention): Dat
 
 /** Reads a date in digits: day first or year first, with any separator, and with a full, short or no year. */
 export function readNumericDate(tokens: Token[], start: number): DateMention | null {
-  const first = readDigits(tokens, start);
-  const second = first && !isClockPart(tokens, start) ? readNextPart(tokens, first.end) : null;
-  if (!first || !second) return null;
+  if (tokens[start].kind !== 'number') return null;
+  const first = Number(tokens[start].key);
+  const second = readNextPart(tokens, start + 1);
+  if (!second || isClockPart(tokens, start)) return null;
 
   const third = readNextPart(tokens, second.end);
   const fullDate =
-    third &&
-    createMention(tokens, { start, end: third.end, value: listFullReadings(first.value, second, third) });
+    third && createMention(tokens, { start, end: third.end, value: listFullReadings(first, second, third) });
   if (fullDate || !isYearlessDate(tokens, start, second)) return fullDate;
   const hasUnreadableYear = third?.separator === second.separator;
-  const value = listYearlessReadings(first.value, second.value).map((reading) =>
+  const value = listYearlessReadings(first, second.value).map((reading) =>
     hasUnreadableYear ? { ...reading, isGuess: true } : reading,
   );
   return createMention(tokens, { start, end: second.end, value });

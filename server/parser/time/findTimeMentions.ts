@@ -40,6 +40,7 @@ function readRangeEnd(tokens: Token[], clock: Clock): Clock | null {
 }
 
 function readTimeMention(tokens: Token[], start: number): TimeMention | null {
+  if (tokens[start].kind === 'symbol') return null;
   const clock = readClock(tokens, start) ?? readNamedHour(tokens, start);
   if (!clock) return null;
   const endClock = readRangeEnd(tokens, clock);

@@ -101,7 +101,7 @@ function readArabicVenue(tokens: Token[], start: number): Venue | null {
 
 /** A run of capitalised words that has a venue word, follows "at", or fills the line after the date or time. */
 function readEnglishVenue(tokens: Token[], index: number): Venue | null {
-  const hasPreposition = isLatinWord(tokens, index) && isAfterPreposition(tokens, index);
+  const hasPreposition = isAfterPreposition(tokens, index);
   const hasDeterminer = hasPreposition && POSSESSIVE_KEYS.includes(tokens[index].text);
   if (!(hasDeterminer || isCapitalized(tokens, index)) || !canStartVenue(tokens, index)) return null;
 
@@ -143,15 +143,16 @@ function readVenueByPosition(tokens: Token[], start: number): Venue | null {
     : { start, end, source: 'position' };
 }
 
+function readVenue(tokens: Token[], index: number): Venue | null {
+  const labelledVenue = readLabelledVenue(tokens, index);
+  if (labelledVenue || tokens[index].kind !== 'word') return labelledVenue;
+  const venue = isLatinWord(tokens, index)
+    ? (readEnglishVenue(tokens, index) ?? readLowercaseVenue(tokens, index))
+    : readArabicVenue(tokens, index);
+  return venue ?? readVenueByPosition(tokens, index);
+}
+
 /** Returns every possible venue, in text order. */
 export function findVenues(tokens: Token[]): Venue[] {
-  return scanTokens(
-    tokens,
-    (index) =>
-      readLabelledVenue(tokens, index) ??
-      readArabicVenue(tokens, index) ??
-      readEnglishVenue(tokens, index) ??
-      readLowercaseVenue(tokens, index) ??
-      readVenueByPosition(tokens, index),
-  );
+  return scanTokens(tokens, (index) => readVenue(tokens, index));
 }
