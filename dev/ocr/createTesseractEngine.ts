@@ -1,17 +1,9 @@
-import {
-  createWorker,
-  type ImageLike,
-  OEM,
-  type Page,
-  type Rectangle,
-  type WorkerOptions,
-} from 'tesseract.js';
+import { createWorker, type ImageLike, OEM, type Page, type WorkerOptions } from 'tesseract.js';
 
-import type { Box } from '@/lib/ocr/Box';
 import type { OcrLine } from '@/lib/ocr/OcrWord';
 import { type RunTesseract, TESSERACT_MODELS } from '@/lib/ocr/TesseractRequest';
 
-import { encodeGreyscaleImage, type RgbaImage } from './encodeGreyscaleImage';
+import { cropImage, encodePgm, type RgbaImage, toGreyscaleImage } from './GreyscaleImage';
 
 /** Does with tesseract.js, in Node or a browser, what the Android module does with Tesseract. */
 export interface TesseractEngine {
@@ -19,10 +11,8 @@ export interface TesseractEngine {
   terminate(): Promise<void>;
 }
 
-function clipToImage({ x0, y0, x1, y1 }: Box, image: RgbaImage): Rectangle {
-  const [left, top] = [Math.max(x0, 0), Math.max(y0, 0)];
-  return { left, top, width: Math.min(x1, image.width) - left, height: Math.min(y1, image.height) - top };
-}
+/** Sauvola thresholding fails on a smaller image, and tesseract.js cannot serialise the missing result. */
+const MIN_IMAGE_LENGTH = 8;
 
 function getLines({ blocks }: Page): OcrLine[] {
   return (blocks ?? [])
@@ -32,24 +22,28 @@ function getLines({ blocks }: Page): OcrLine[] {
 }
 
 export async function createTesseractEngine(paths: Partial<WorkerOptions>): Promise<TesseractEngine> {
-  const options = { ...paths, gzip: false, cacheMethod: 'none' };
+  // A failed job rejects its promise. Without an errorHandler, it also throws an uncaught exception.
+  const options = { ...paths, gzip: false, cacheMethod: 'none', errorHandler: console.error };
   const workers = await Promise.all(
     // Without debug_file, Tesseract writes layout diagnostics to the console as errors.
     TESSERACT_MODELS.map((model) => createWorker(model, OEM.LSTM_ONLY, options, 'debug_file /dev/null')),
   );
 
   return {
-    loadImage(image) {
-      // tesseract.js accepts a Uint8Array, which its types omit.
-      const file = encodeGreyscaleImage(image) as ImageLike;
-      return async ({ model, variables, regions }) => {
+    loadImage(rgbaImage) {
+      const image = toGreyscaleImage(rgbaImage);
+      return ({ model, variables, regions }) => {
         const worker = workers[TESSERACT_MODELS.indexOf(model)];
-        const results = await Promise.all(
-          regions.map((region) =>
-            worker.recognize(file, { ...variables, rectangle: clipToImage(region, image) }, { blocks: true }),
-          ),
+        return Promise.all(
+          regions.map(async (region) => {
+            const regionImage = cropImage(image, region);
+            if (Math.min(regionImage.width, regionImage.height) < MIN_IMAGE_LENGTH) return [];
+            // tesseract.js accepts a Uint8Array, which its types omit.
+            const file = encodePgm(regionImage) as ImageLike;
+            const { data } = await worker.recognize(file, variables, { blocks: true });
+            return getLines(data);
+          }),
         );
-        return results.map(({ data }) => getLines(data));
       };
     },
     async terminate() {

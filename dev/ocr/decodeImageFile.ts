@@ -2,7 +2,7 @@ import sharp from 'sharp';
 
 import { MAX_IMAGE_SIZE } from '@/lib/ocr/TesseractRequest';
 
-import type { RgbaImage } from './encodeGreyscaleImage';
+import type { RgbaImage } from './GreyscaleImage';
 
 /** Decodes an image in Node. `file` is its path or its content. */
 export async function decodeImageFile(file: string | Buffer): Promise<RgbaImage> {

@@ -1,6 +1,6 @@
 import { MAX_IMAGE_SIZE } from '@/lib/ocr/TesseractRequest';
 
-import type { RgbaImage } from '../../ocr/encodeGreyscaleImage';
+import type { RgbaImage } from '../../ocr/GreyscaleImage';
 
 /** Decodes an image in the browser. Returns null if `imageUri` does not refer to an image. */
 export async function decodeImageUri(imageUri: string): Promise<RgbaImage | null> {

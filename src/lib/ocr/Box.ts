@@ -26,3 +26,9 @@ export function isOverlapping(first: Box, second: Box, axis: 'x' | 'y'): boolean
   const sharedLength = Math.min(first[end], second[end]) - Math.max(first[start], second[start]);
   return sharedLength > Math.min(first[end] - first[start], second[end] - second[start]) / 2;
 }
+
+/** Extends each side by `heightRatio` times the height of `box`, but not past the origin. */
+export function padBox({ x0, y0, x1, y1 }: Box, heightRatio: number): Box {
+  const padding = Math.round(heightRatio * (y1 - y0));
+  return { x0: Math.max(x0 - padding, 0), y0: Math.max(y0 - padding, 0), x1: x1 + padding, y1: y1 + padding };
+}

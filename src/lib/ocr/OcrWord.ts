@@ -1,4 +1,4 @@
-import type { Box } from './Box';
+import { type Box, isOverlapping } from './Box';
 
 export interface PositionedText {
   text: string;
@@ -11,3 +11,18 @@ export interface OcrWord extends PositionedText {
 }
 
 export type OcrLine = OcrWord[];
+
+const HIGH_CONFIDENCE = 80;
+
+export function isConfident({ confidence }: OcrWord): boolean {
+  return confidence > HIGH_CONFIDENCE;
+}
+
+export function hasDigit({ text }: OcrWord): boolean {
+  return /\p{Nd}/u.test(text);
+}
+
+/** Returns the items of `words` that are at the same horizontal position as `word`. */
+export function findOverlappingWords(words: OcrWord[], word: OcrWord): OcrWord[] {
+  return words.filter(({ box }) => isOverlapping(box, word.box, 'x'));
+}

@@ -1,10 +1,40 @@
-import { MAX_IMAGE_SIZE, type RunTesseract } from './TesseractRequest';
+import { splitIntoChunks } from '../collection/splitIntoChunks';
+import { alignLines, type Row } from './alignLines';
+import { padBox } from './Box';
+import { decodeDigitsLine } from './decodeDigitsLine';
+import { mergeLine } from './mergeLine';
+import { hasDigit } from './OcrWord';
+import { readWords } from './readWords';
+import { rereadHeadings } from './rereadHeadings';
+import { selectReading } from './selectReading';
+import { readLines, readPage } from './tesseractPasses';
+import type { RunTesseract } from './TesseractRequest';
 
-const WHOLE_IMAGE = { x0: 0, y0: 0, x1: MAX_IMAGE_SIZE.width, y1: MAX_IMAGE_SIZE.height };
-const SINGLE_BLOCK = { tessedit_pageseg_mode: '6' };
+/** The digits model's errors depend on the scale of a line, so each line with a number is read at several. */
+const LINE_PADDING_RATIOS = [0.15, 0.35];
 
-/** Returns the text of the image that `runTesseract` reads. */
+function hasNumber({ words, labels }: Row): boolean {
+  return words.some(hasDigit) || decodeDigitsLine(labels).numbers.length > 0;
+}
+
+/** Returns the text of an image, with words from the script model and numbers from the digits model. */
 export async function readWithTesseract(runTesseract: RunTesseract): Promise<string> {
-  const [lines] = await runTesseract({ model: 'Arabic', variables: SINGLE_BLOCK, regions: [WHOLE_IMAGE] });
-  return lines.map((words) => words.map(({ text }) => text).join(' ')).join('\n');
+  const { lines, variables } = await readWords(runTesseract);
+  const wordLines = await rereadHeadings(runTesseract, lines);
+  const rows = alignLines(wordLines, await readPage(runTesseract, 'digits', variables));
+
+  const numericRows = rows.filter(hasNumber);
+  const regions = numericRows.flatMap(({ box }) => LINE_PADDING_RATIOS.map((ratio) => padBox(box, ratio)));
+  const alternatives = splitIntoChunks(
+    await readLines(runTesseract, 'digits', regions),
+    LINE_PADDING_RATIOS.length,
+  );
+
+  return rows
+    .map((row) => {
+      const labelLines = [row.labels, ...(alternatives[numericRows.indexOf(row)] ?? [])];
+      return mergeLine(row.words, selectReading(labelLines.map(decodeDigitsLine)));
+    })
+    .filter((text) => text !== '')
+    .join('\n');
 }
