@@ -76,6 +76,7 @@ const config: ExpoConfig = {
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
     ['react-native-cloud-storage', { enableKeyValueStorage: true }],
     './plugins/withSnapshotBackup',
+    './plugins/withShareIntentRestoration',
   ],
   experiments: { reactCompiler: true },
 };

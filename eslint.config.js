@@ -38,6 +38,11 @@ const RESTRICTED_SYNTAX = [
       'Property[key.name=/^(left|right|(margin|padding)(Left|Right)|border(Top|Bottom)?(Left|Right).*)$/]',
     message: 'Use start and end, which mirror in right-to-left layouts.',
   },
+  {
+    selector:
+      'JSXElement > JSXExpressionContainer > Literal, JSXFragment > JSXExpressionContainer > Literal, JSXText[value=/\\S/]',
+    message: 'Text comes from the translations and goes inside AppText.',
+  },
   { selector: 'Literal[regex.flags=/v/]', message: HERMES_MESSAGE },
   {
     selector: `MemberExpression[property.name=${ITERATOR_HELPER_NAMES}] > CallExpression[callee.property.name=/^(keys|values|entries|matchAll)$/][callee.object.name!='Object']`,

@@ -63,7 +63,7 @@ test('an image shared offline needs review, and is parsed when back online', asy
   await app.launchApp();
   await app.setOnline(false);
   await shareWeddingCard(app);
-  await expect(page.getByText('تحتاج مراجعة، ولا اتصال الآن')).toBeVisible(RECOGNITION_TIMEOUT);
+  await expect(page.getByText('تحتاج مراجعة، ولا يوجد اتصال بالإنترنت')).toBeVisible(RECOGNITION_TIMEOUT);
 
   await app.setOnline(true);
 

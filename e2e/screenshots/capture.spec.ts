@@ -1,4 +1,5 @@
 import { PARSED_INVITATION, SERVER_ERROR } from '@test/factories/apiFixtures';
+import { buildEvent } from '@test/factories/buildEvent';
 
 import type { TextRecognitionResult } from '@/services/TextRecognizer';
 
@@ -83,7 +84,7 @@ test('offline, then parsing', async ({ app, page }) => {
 
 test('possible duplicate', async ({ app, page }) => {
   await page.route('**/parse', (route) => route.fulfill({ json: PARSED_INVITATION }));
-  await app.launchApp({ events: 'samples' });
+  await app.launchApp({ events: [buildEvent({ subjectName: PARSED_INVITATION.subjectName })] });
   await shareCards(app, RECOGNIZED);
   await captureScreen(app, 'review-duplicate', app.t('review.duplicate'));
 });

@@ -58,6 +58,18 @@ describe('the Android project', () => {
     });
   }
 
+  it('passes an early share to a property that expo-share-intent declares', () => {
+    const library = readProjectFile(
+      'node_modules/expo-share-intent/android/src/main/java/expo/modules/shareintent/ExpoShareIntentSingleton.kt',
+    );
+
+    assert.match(
+      readProjectFile('android/app/src/main/java/app/mawajeeb/MainActivity.kt'),
+      /ExpoShareIntentSingleton\.intent = intent/,
+    );
+    assert.match(library, /^ {2}var intent: Intent\?/m);
+  });
+
   it('accepts shared images and text only', () => {
     assert.deepEqual(listMatches(manifest, /android:mimeType="(.*?)"/g), ['image/*', 'text/*']);
   });

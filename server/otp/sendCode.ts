@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 
-import { OTP_CODE_LENGTH } from '../../src/lib/api/constants';
+import { MAX_CODE_ATTEMPT_COUNT, OTP_CODE_LENGTH } from '../../src/lib/api/constants';
 import type { SentCode } from '../../src/lib/api/schemas';
 import type { Locale } from '../../src/lib/settings/Preferences';
 import type { AppDependencies } from '../AppDependencies';
@@ -14,7 +14,6 @@ import type { PhoneIdentity } from './identifyPhone';
 
 const CODE_LIFETIME_SECONDS = 5 * SECONDS_PER_MINUTE;
 const RESEND_INTERVAL_SECONDS = 60;
-const MAX_ATTEMPT_COUNT = 3;
 const CODES_PER_PHONE_PER_HOUR = 5;
 const CODES_PER_INSTALL_PER_HOUR = 10;
 
@@ -72,7 +71,7 @@ export async function sendCode(
   const row = {
     phoneHash,
     codeHash: hashCode(config.secret, phoneHash, code),
-    attemptsLeft: MAX_ATTEMPT_COUNT,
+    attemptsLeft: MAX_CODE_ATTEMPT_COUNT,
     expiresAt: addSeconds(new Date(), CODE_LIFETIME_SECONDS),
   };
   await database.orm

@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { AddEventProvider } from '@/components/capture/AddEventProvider';
+import { AddSheetProvider } from '@/components/capture/AddSheetProvider';
 import { OnboardingGate } from '@/components/onboarding/OnboardingGate';
 import { NavigationProviders } from '@/components/shell/NavigationProviders';
 import { useAppLifecycle } from '@/hooks/useAppLifecycle';
@@ -19,9 +19,9 @@ export default function RootLayout(): ReactNode {
   return (
     <NavigationProviders>
       <OnboardingGate>
-        <AddEventProvider>
+        <AddSheetProvider>
           <Stack screenOptions={{ headerShown: false }} />
-        </AddEventProvider>
+        </AddSheetProvider>
       </OnboardingGate>
     </NavigationProviders>
   );

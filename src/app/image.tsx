@@ -6,7 +6,7 @@ import { ZoomableImage } from '@/components/capture/ZoomableImage';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { StatusView } from '@/components/ui/StatusView';
-import { useImageUri } from '@/hooks/useCapture';
+import { useImageUri } from '@/hooks/captureHooks';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { IMAGE_ID_PATTERN } from '@/lib/event/Event';
 

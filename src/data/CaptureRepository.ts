@@ -10,15 +10,15 @@ export interface CaptureRepository {
   /** Returns the drafts and every job that the user started, oldest first. */
   listVisibleJobs(): Promise<CaptureJob[]>;
   /** Returns the job whose image should be read next. What the user waits for precedes screenshots. */
-  findNextDetectedJob(): Promise<CaptureJob | undefined>;
+  findNextDetectedJob(excludedIds: readonly string[]): Promise<CaptureJob | undefined>;
   /** Returns the ids of the events and open jobs, whose images must be kept. */
   listImageOwnerIds(): Promise<string[]>;
   /** Ignores a screenshot that already has a job. */
   insertJobs(jobs: readonly CaptureJob[]): Promise<void>;
   /** Does nothing to a dismissed job, so that a late result cannot restore a saved or discarded draft. */
   updateJob(id: string, changes: Partial<CaptureJob>): Promise<void>;
-  /** Creates the event and dismisses its job in one transaction. */
-  saveDraft(draft: CaptureJob, details: EventDetails, now: Date): Promise<Event>;
+  /** Creates the event and dismisses its job in one transaction. Rejects if the job is already dismissed. */
+  saveDraft(id: string, details: EventDetails, now: Date): Promise<Event>;
   deleteDismissedJobs(createdBefore: number): Promise<void>;
 }
 
@@ -38,6 +38,7 @@ const SELECT_VISIBLE_JOBS = `
 
 const SELECT_NEXT_DETECTED_JOB = `
   SELECT * FROM captureJobs WHERE state = 'detected' AND (source = 'screenshot' OR imageId IS NOT NULL)
+    AND id NOT IN (SELECT value FROM json_each(?))
   ORDER BY source = 'screenshot', recognitionAttemptCount, createdAt, rowid LIMIT 1`;
 
 const SELECT_IMAGE_OWNERS = `
@@ -65,12 +66,13 @@ async function updateJobRow(
 }
 
 export function createCaptureRepository(database: Database): CaptureRepository {
-  const selectJobs = async (sql: string): Promise<CaptureJob[]> =>
-    (await database.selectRows<CaptureJobRow>(sql)).map(toCaptureJob);
+  const selectJobs = async (sql: string, ...parameters: string[]): Promise<CaptureJob[]> =>
+    (await database.selectRows<CaptureJobRow>(sql, parameters)).map(toCaptureJob);
 
   return {
     listVisibleJobs: () => selectJobs(SELECT_VISIBLE_JOBS),
-    findNextDetectedJob: async () => (await selectJobs(SELECT_NEXT_DETECTED_JOB))[0],
+    findNextDetectedJob: async (excludedIds) =>
+      (await selectJobs(SELECT_NEXT_DETECTED_JOB, JSON.stringify(excludedIds)))[0],
     listImageOwnerIds: async () =>
       (await database.selectRows<{ id: string }>(SELECT_IMAGE_OWNERS)).map(({ id }) => id),
     insertJobs: (jobs) => database.runQuery((connection) => insertRows(connection, CAPTURE_JOBS, jobs)),
@@ -80,8 +82,14 @@ export function createCaptureRepository(database: Database): CaptureRepository {
         createdBefore,
       ]),
 
-    saveDraft: ({ id, source, imageId, rawText }, details, now) =>
+    saveDraft: (id, details, now) =>
       database.runTransaction(async (connection) => {
+        const [row] = await connection.getAllAsync<CaptureJobRow>(
+          "SELECT * FROM captureJobs WHERE id = ? AND state != 'dismissed'",
+          [id],
+        );
+        if (!row) throw new Error(`No open draft has id ${id}`);
+        const { source, imageId, rawText } = row;
         await updateJobRow(connection, id, DISMISSAL);
         return insertNewEvent(
           connection,

@@ -6,10 +6,10 @@ import { invalidateRemoteQueries } from '@/workflows/invalidateRemoteQueries';
 import { refreshApp, refreshAppWithRetries } from '@/workflows/refreshApp';
 import { subscribeToCloudChanges } from '@/workflows/sync/syncSnapshots';
 
+import { useClockUpdates } from './clockHooks';
+import { useNetworkUpdates } from './networkHooks';
 import { useAppContext } from './useAppContext';
-import { useClockUpdates } from './useClock';
 import { useForegroundEffect } from './useForegroundEffect';
-import { useNetworkUpdates } from './useNetworkStatus';
 
 function subscribeToPushMessages(context: AppContext): (() => void) | undefined {
   const { push, logError } = context.services;

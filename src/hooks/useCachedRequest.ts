@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 
 import type { CachedResponse } from '@/data/ResponseCache';
+import type { ApiFailure, ApiResult } from '@/lib/api/ApiResult';
 import type { ApiClient } from '@/services/api/ApiClient';
-import type { ApiFailure, ApiResult } from '@/services/api/sendApiRequest';
 import { RESPONSE_CACHE_QUERY_PREFIX } from '@/workflows/invalidateRemoteQueries';
 
 import { useAppContext } from './useAppContext';

@@ -26,7 +26,7 @@ import {
 import { appendHost, type EventFormValues } from '@/lib/event/EventFormValues';
 import { MAX_REMINDER_COUNT } from '@/lib/reminder/Reminder';
 
-import { useToday } from './useClock';
+import { useToday } from './clockHooks';
 import { useLocalizer } from './useLocalizer';
 
 type ValidationKey = keyof typeof validation;

@@ -4,7 +4,7 @@ import type { Event } from '@/lib/event/Event';
 import { partitionEvents } from '@/lib/event/partitionEvents';
 import { buildEventSearchIndex, searchEvents } from '@/lib/event/searchEvents';
 
-import { useToday } from './useClock';
+import { useToday } from './clockHooks';
 import { useEvents } from './useEvents';
 import { useLocalizer } from './useLocalizer';
 

@@ -7,8 +7,8 @@ import type { LocalDate } from '@/lib/date/localDate';
 import { createRegistrationSchema, type RegistrationValues } from '@/lib/tribes/createRegistrationSchema';
 import { submitEntry } from '@/workflows/tribes/submissions';
 
+import { useToday } from './clockHooks';
 import { useAppContext } from './useAppContext';
-import { useToday } from './useClock';
 import { type PhoneVerificationControls, usePhoneVerification } from './usePhoneVerification';
 
 interface Registration {

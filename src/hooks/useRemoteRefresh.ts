@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import type { ApiFailure } from '@/services/api/sendApiRequest';
+import type { ApiFailure } from '@/lib/api/ApiResult';
 import { REMOTE_QUERY_PREFIX } from '@/workflows/invalidateRemoteQueries';
 
 export interface RemoteRefresh {

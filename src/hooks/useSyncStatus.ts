@@ -2,10 +2,10 @@ import { useStore } from 'zustand';
 
 import type { SyncStatus } from '@/workflows/sync/SyncContext';
 
+import { useToday } from './clockHooks';
+import { useIsOnline } from './networkHooks';
 import { useAppContext } from './useAppContext';
-import { useToday } from './useClock';
 import { useLocalizer } from './useLocalizer';
-import { useIsOnline } from './useNetworkStatus';
 
 export type DisplayedSyncStatus = SyncStatus | 'offline' | 'deviceBackup';
 

@@ -1,18 +1,13 @@
-import type { ApiError } from '@/lib/api/schemas';
+import type { ApiFailure } from '@/lib/api/ApiResult';
 
 import type { Localizer } from './createLocalizer';
-
-interface Failure {
-  type: 'offline' | 'timeout' | 'refused' | 'serverError';
-  error?: ApiError;
-}
 
 const SECONDS_PER_HOUR = 3600;
 
 /** Returns the server's own message if there is one, followed by the wait that it asks for. */
-export function formatApiFailure({ type, error }: Failure, { t }: Localizer): string {
-  if (!error) return t(`network.${type === 'refused' ? 'serverError' : type}`);
-  const { message, retryAfterSeconds } = error;
+export function formatApiFailure(failure: ApiFailure, { t }: Localizer): string {
+  if (failure.error === undefined) return t(`network.${failure.type}`);
+  const { message, retryAfterSeconds } = failure.error;
   if (retryAfterSeconds === undefined || retryAfterSeconds > SECONDS_PER_HOUR) return message;
-  return `${message} ${t('network.retryAfter', { count: Math.max(1, Math.ceil(retryAfterSeconds / 60)) })}`;
+  return `${message}\n${t('network.retryAfter', { count: Math.max(1, Math.ceil(retryAfterSeconds / 60)) })}`;
 }

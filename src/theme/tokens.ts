@@ -110,11 +110,13 @@ export const FONT_FAMILIES = {
   semiBold: 'IBMPlexSansArabic-SemiBold',
 } as const;
 
+/** Under 1.6 times the size of the serif font, iOS clips the hamza of أ on the first line. */
 export const TYPOGRAPHY = {
-  display: { fontFamily: FONT_FAMILIES.serif, fontSize: 40, lineHeight: 62 },
-  title: { fontFamily: FONT_FAMILIES.serif, fontSize: 28, lineHeight: 42 },
-  cardTitle: { fontFamily: FONT_FAMILIES.serif, fontSize: 24, lineHeight: 36 },
-  heading: { fontFamily: FONT_FAMILIES.serif, fontSize: 22, lineHeight: 34 },
+  display: { fontFamily: FONT_FAMILIES.serif, fontSize: 40, lineHeight: 64 },
+  title: { fontFamily: FONT_FAMILIES.serif, fontSize: 28, lineHeight: 45 },
+  cardTitle: { fontFamily: FONT_FAMILIES.serif, fontSize: 24, lineHeight: 39 },
+  longCardTitle: { fontFamily: FONT_FAMILIES.serif, fontSize: 19, lineHeight: 31 },
+  heading: { fontFamily: FONT_FAMILIES.serif, fontSize: 22, lineHeight: 36 },
   dayNumber: { fontFamily: FONT_FAMILIES.semiBold, fontSize: 18, lineHeight: 24 },
   rowTitleStrong: { fontFamily: FONT_FAMILIES.semiBold, fontSize: 16, lineHeight: 24 },
   rowTitle: { fontFamily: FONT_FAMILIES.medium, fontSize: 16, lineHeight: 24 },

@@ -77,7 +77,7 @@ describe('offline', () => {
   it('keeps a shared image as a draft that needs review', async () => {
     await shareImageWhileOffline();
 
-    expect(screen.getByText('تحتاج مراجعة، ولا اتصال الآن')).toBeOnTheScreen();
+    expect(screen.getByText('تحتاج مراجعة، ولا يوجد اتصال بالإنترنت')).toBeOnTheScreen();
   });
 
   it('parses the draft when the phone is back online', async () => {

@@ -12,6 +12,16 @@ async function registerAndOpenSubmissions() {
   return app;
 }
 
+async function retrySubmissionAfterTimeout() {
+  const { apiTransport } = (await renderFilledRegistration()).services;
+  apiTransport.setUnresponsive('POST /entries');
+  await submitRegistration();
+  await advanceTime(10_000);
+  apiTransport.setResponse('POST /entries');
+  await pressButton('أرسل للمراجعة');
+  return apiTransport;
+}
+
 describe('registration form', () => {
   it('shows how many weddings the selected date has', async () => {
     await renderFilledRegistration();
@@ -92,20 +102,14 @@ describe('code entry', () => {
     expect(screen.getByRole('button', { name: 'أرسل رمزًا جديدًا' })).toBeOnTheScreen();
   });
 
-  it('retries after a timeout with the same idempotency key and no second verification', async () => {
-    const { apiTransport } = (await renderFilledRegistration()).services;
-    apiTransport.setUnresponsive('POST /entries');
-    await submitRegistration();
-    await advanceTime(10_000);
-    apiTransport.setResponse('POST /entries');
+  it('retries a timed-out submission with the same idempotency key', async () => {
+    const [firstRequest, secondRequest] = (await retrySubmissionAfterTimeout()).listRequests('POST /entries');
 
-    await pressButton('أرسل للمراجعة');
+    expect(secondRequest.headers).toHaveProperty('idempotency-key', firstRequest.headers['idempotency-key']);
+  });
 
-    const [firstKey, secondKey] = apiTransport
-      .listRequests('POST /entries')
-      .map(({ headers }) => headers['idempotency-key']);
-    expect(secondKey).toEqual(expect.stringMatching(firstKey));
-    expect(apiTransport.listRequests('POST /otp/verify')).toHaveLength(1);
+  it('does not verify the single-use code again for a retry', async () => {
+    expect((await retrySubmissionAfterTimeout()).listRequests('POST /otp/verify')).toHaveLength(1);
   });
 });
 
@@ -117,7 +121,7 @@ describe('my submissions', () => {
     expect(screen.getByText('قيد المراجعة')).toBeOnTheScreen();
   });
 
-  it('keeps a pending submission out of the public list', async () => {
+  it('does not add a pending submission to the entries that the server lists', async () => {
     await registerAndOpenSubmissions();
 
     await pressButton('رجوع');

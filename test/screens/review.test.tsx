@@ -45,6 +45,15 @@ describe('add sheet', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/تعذّر استلام الدعوة/);
   });
 
+  it('closes when a share opens Review', async () => {
+    const { services } = await renderApp({ events: [buildEvent()] });
+    await pressButton('أضف دعوة');
+
+    await shareImages(services);
+
+    expect(screen.getByRole('heading')).toHaveTextContent('راجع الدعوة');
+  });
+
   it('reviews pasted text', async () => {
     await renderApp({ events: [buildEvent()] });
 
@@ -125,6 +134,17 @@ describe('review form', () => {
     await saveForm();
 
     expect(screen.getByRole('heading')).toHaveTextContent('راجع الدعوة ٢ من ٢');
+  });
+
+  it('closes an earlier screen of a draft that was saved on another', async () => {
+    const { services } = await renderApp();
+    await shareImages(services);
+    await shareImages(services);
+
+    await saveForm();
+    await pressButton('رجوع');
+
+    expect(screen.getByText('انتهيت من هذه الدعوة')).toBeOnTheScreen();
   });
 
   it('returns to a Home without drafts after a discard', async () => {

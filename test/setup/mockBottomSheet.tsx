@@ -1,5 +1,6 @@
+import { Portal, PortalProvider } from '@gorhom/portal';
 import { type ReactNode, type Ref, useImperativeHandle, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 interface BottomSheetModalProps {
   ref: Ref<{ present(): void; dismiss(): void }>;
@@ -19,8 +20,8 @@ export function BottomSheetModal({ ref, onDismiss, children }: BottomSheetModalP
     },
   }));
 
-  return isPresented ? <View>{children}</View> : null;
+  return isPresented ? <Portal>{children}</Portal> : null;
 }
 
-export const BottomSheetModalProvider = View;
+export const BottomSheetModalProvider = PortalProvider;
 export const BottomSheetScrollView = ScrollView;

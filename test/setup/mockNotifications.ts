@@ -1,7 +1,8 @@
 /** A mock of expo-notifications whose permission is granted and which has nothing scheduled. */
 export const SchedulableTriggerInputTypes = { DATE: 'date' };
-export const AndroidImportance = { HIGH: 6 };
+export const AndroidImportance = { NONE: 2, HIGH: 6 };
 
+export const getNotificationChannelAsync = jest.fn();
 export const setNotificationHandler = jest.fn();
 export const setNotificationChannelAsync = jest.fn();
 export const getPermissionsAsync = jest.fn(async () => ({ granted: true, canAskAgain: true }));

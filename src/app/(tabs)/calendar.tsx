@@ -6,7 +6,7 @@ import { MonthCalendarPanel } from '@/components/calendar/MonthCalendar';
 import { useEventAnnotations } from '@/components/calendar/useEventAnnotations';
 import { Button } from '@/components/ui/Button';
 import { TabContent, TabHeader, TabScreen } from '@/components/ui/TabScreen';
-import { useToday } from '@/hooks/useClock';
+import { useToday } from '@/hooks/clockHooks';
 import { useEvents } from '@/hooks/useEvents';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { getCalendarMonth } from '@/lib/date/calendarMonth';

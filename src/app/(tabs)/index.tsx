@@ -10,7 +10,7 @@ import { FeaturedEvents } from '@/components/event/FeaturedEvents';
 import { SchedulingErrorBanner } from '@/components/reminder/notificationBanners';
 import { IconButton } from '@/components/ui/IconButton';
 import { TabHeader, TabScreen, useTabBarClearance } from '@/components/ui/TabScreen';
-import { useToday } from '@/hooks/useClock';
+import { useToday } from '@/hooks/clockHooks';
 import { useConflictingEventIds, useEvents } from '@/hooks/useEvents';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { type EventFilter, partitionEvents } from '@/lib/event/partitionEvents';

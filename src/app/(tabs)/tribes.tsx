@@ -11,10 +11,10 @@ import { IconButton } from '@/components/ui/IconButton';
 import { StatusView } from '@/components/ui/StatusView';
 import { TabContent, TabHeader, TabScreen } from '@/components/ui/TabScreen';
 import { useRefreshControl } from '@/components/ui/useRefreshControl';
+import { useToday } from '@/hooks/clockHooks';
+import { useMonthEntries, useTribeSelection } from '@/hooks/tribeHooks';
 import { useAppContext } from '@/hooks/useAppContext';
-import { useToday } from '@/hooks/useClock';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { useMonthEntries, useTribeSelection } from '@/hooks/useTribes';
 import type { LocalDate } from '@/lib/date/localDate';
 import { invalidateRemoteQueries } from '@/workflows/invalidateRemoteQueries';
 

@@ -5,16 +5,17 @@ import { type ReactNode, useState } from 'react';
 import { DraftForm } from '@/components/capture/DraftForm';
 import { DraftProgress } from '@/components/capture/DraftProgress';
 import { StatusScreen } from '@/components/ui/StatusScreen';
-import { useCaptureJobs } from '@/hooks/useCapture';
-import { useLastDefined } from '@/hooks/useLastDefined';
+import { useCaptureJobs } from '@/hooks/captureHooks';
 import { useLocalizer } from '@/hooks/useLocalizer';
+import type { CaptureJob } from '@/lib/capture/CaptureJob';
 import { findDraft } from '@/lib/capture/draftQueries';
 
 export default function ReviewScreen(): ReactNode {
   const { t } = useLocalizer();
   const { id } = useLocalSearchParams<{ id: string }>();
   // A draft that is saved or discarded here stays on the screen during the transition.
-  const draft = useLastDefined(findDraft(useCaptureJobs(), id));
+  const [closedDraft, setClosedDraft] = useState<CaptureJob>();
+  const draft = findDraft(useCaptureJobs(), id) ?? closedDraft;
   const [isProgressSkipped, setIsProgressSkipped] = useState(false);
 
   if (!draft) {
@@ -29,5 +30,5 @@ export default function ReviewScreen(): ReactNode {
   }
   if (draft.state === 'detected' && !isProgressSkipped)
     return <DraftProgress draft={draft} onSkip={() => setIsProgressSkipped(true)} />;
-  return <DraftForm key={id} draft={draft} />;
+  return <DraftForm key={id} draft={draft} onClosing={() => setClosedDraft(draft)} />;
 }

@@ -7,7 +7,7 @@ import { Panel } from '@/components/ui/Panel';
 import { Screen, ScreenContent } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { StatusView } from '@/components/ui/StatusView';
-import { useCaptureJobs } from '@/hooks/useCapture';
+import { useCaptureJobs } from '@/hooks/captureHooks';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { isDraft } from '@/lib/capture/CaptureJob';
 

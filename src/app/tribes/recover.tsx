@@ -7,10 +7,10 @@ import { AppText } from '@/components/ui/AppText';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { navigateBack } from '@/components/ui/navigateBack';
 import { StepIndicator } from '@/components/ui/StepIndicator';
+import { useTribeSelection } from '@/hooks/tribeHooks';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { usePhoneVerification } from '@/hooks/usePhoneVerification';
-import { useTribeSelection } from '@/hooks/useTribes';
 import { parseMobileNumber } from '@/lib/tribes/parseMobileNumber';
 import { invalidateRemoteQueries } from '@/workflows/invalidateRemoteQueries';
 import { refreshSubmissions } from '@/workflows/tribes/submissions';
@@ -34,7 +34,8 @@ export default function SubmissionRecoveryScreen(): ReactNode {
 
   const handleSubmit = (): void => {
     setIsSubmitted(true);
-    if (phoneE164 !== null) void verification.submitForm(phoneE164, () => refreshSubmissions(context));
+    if (phoneE164 !== null)
+      void verification.submitForm(phoneE164, () => refreshSubmissions(context, phoneE164));
   };
 
   if (verification.step !== 'form')

@@ -12,8 +12,8 @@ import { Screen, ScreenContent } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { StatusView } from '@/components/ui/StatusView';
 import { useRefreshControl } from '@/components/ui/useRefreshControl';
+import { useSubmissions } from '@/hooks/tribeHooks';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { useSubmissions } from '@/hooks/useTribes';
 
 function openRecovery(): void {
   router.navigate('/tribes/recover');

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { useToday } from '@/hooks/useClock';
+import { useToday } from '@/hooks/clockHooks';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { type CalendarMonth, convertMonth, getCalendarMonth } from '@/lib/date/calendarMonth';
 import { CALENDAR_SYSTEMS } from '@/lib/date/calendarSystem';

@@ -92,6 +92,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   selected: { backgroundColor: colors.primary, boxShadow: 'none' },
   disabled: { opacity: 0.3 },
-  day: { lineHeight: 22 },
+  day: { fontSize: 17, lineHeight: 22 },
   marker: { position: 'absolute', bottom: 4, flexDirection: 'row', gap: 2 },
 }));

@@ -4,7 +4,7 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useToday } from '@/hooks/useClock';
+import { useToday } from '@/hooks/clockHooks';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { getAllowedDateRange, isDateInRange } from '@/lib/date/dateRange';
 import type { LocalDate } from '@/lib/date/localDate';

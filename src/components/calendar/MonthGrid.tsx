@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useToday } from '@/hooks/useClock';
+import { useToday } from '@/hooks/clockHooks';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { createRange } from '@/lib/collection/createRange';
 import { buildMonthGrid, type CalendarMonth } from '@/lib/date/calendarMonth';

@@ -2,8 +2,8 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactNode } from 'react';
 
+import { useAutoCaptureStatus } from '@/hooks/captureHooks';
 import { useAppContext } from '@/hooks/useAppContext';
-import { useAutoCaptureStatus } from '@/hooks/useCapture';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useWorkflow } from '@/hooks/useWorkflow';
 import { enableAutoCapture } from '@/workflows/capture/autoCapture';
@@ -17,7 +17,7 @@ export function AutoCaptureAction(): ReactNode {
   const { t } = useLocalizer();
   const { systemSettings, logError } = useAppContext().services;
   const { permission, isEnabled } = useAutoCaptureStatus();
-  const enable = useWorkflow(enableAutoCapture);
+  const enableMutation = useWorkflow(enableAutoCapture);
 
   if (permission === 'granted' && isEnabled)
     return <Banner tone="accent" icon={CircleCheck} message={t('captureGuide.enabled')} />;
@@ -35,8 +35,12 @@ export function AutoCaptureAction(): ReactNode {
   }
   return (
     <>
-      {enable.isError && <InlineMessage message={t('errors.changeFailed')} />}
-      <Button label={t('onboarding.photos.allow')} isBusy={enable.isPending} onPress={enable.mutate} />
+      {enableMutation.isError && <InlineMessage message={t('errors.changeFailed')} />}
+      <Button
+        label={t('onboarding.photos.allow')}
+        isBusy={enableMutation.isPending}
+        onPress={enableMutation.mutate}
+      />
     </>
   );
 }

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import type { ReactNode } from 'react';
 
-import { useAutoCaptureStatus } from '@/hooks/useCapture';
+import { useAutoCaptureStatus } from '@/hooks/captureHooks';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useWorkflow } from '@/hooks/useWorkflow';
 import { disableAutoCapture, enableAutoCapture } from '@/workflows/capture/autoCapture';
@@ -14,7 +14,7 @@ import { SwitchControl } from '../ui/SwitchControl';
 export function AutoCaptureRow(): ReactNode {
   const { t } = useLocalizer();
   const { permission, isEnabled } = useAutoCaptureStatus();
-  const change = useWorkflow((context, isOn: boolean) =>
+  const toggleMutation = useWorkflow((context, isOn: boolean) =>
     isOn ? enableAutoCapture(context) : disableAutoCapture(context),
   );
   const openGuide = (): void => router.navigate('/capture-guide');
@@ -33,8 +33,10 @@ export function AutoCaptureRow(): ReactNode {
     <ListRow
       icon={ScanText}
       title={t('capture.auto.title')}
-      subtitle={change.isError ? t('errors.changeFailed') : t('capture.auto.message')}
-      trailing={<SwitchControl label={t('capture.auto.title')} isOn={isEnabled} onChange={change.mutate} />}
+      subtitle={toggleMutation.isError ? t('errors.changeFailed') : t('capture.auto.message')}
+      trailing={
+        <SwitchControl label={t('capture.auto.title')} isOn={isEnabled} onChange={toggleMutation.mutate} />
+      }
       onPress={openGuide}
     />
   );

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import type { ReactNode } from 'react';
 
-import { useCaptureJobs } from '@/hooks/useCapture';
+import { useCaptureJobs } from '@/hooks/captureHooks';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { isDraft } from '@/lib/capture/CaptureJob';

@@ -3,7 +3,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useCaptureJobs } from '@/hooks/useCapture';
+import { useCaptureJobs } from '@/hooks/captureHooks';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { UncertainFieldsContext } from '@/hooks/useEventForm';
 import { useLocalizer } from '@/hooks/useLocalizer';
@@ -25,12 +25,18 @@ import { DraftStatusBanner, DuplicateEventBanner } from './draftBanners';
 import { DraftThumbnail } from './DraftThumbnail';
 import { RawTextSheet } from './RawTextSheet';
 
-export function DraftForm({ draft }: { draft: CaptureJob }): ReactNode {
+interface DraftFormProps {
+  draft: CaptureJob;
+  /** Called before the draft is saved or discarded. */
+  onClosing(): void;
+}
+
+export function DraftForm({ draft, onClosing }: DraftFormProps): ReactNode {
   const { t } = useLocalizer();
   const jobs = useCaptureJobs();
   const form = useDraftForm(draft);
-  const save = useWorkflow(saveDraft);
-  const discard = useWorkflow(discardDraft);
+  const saveMutation = useWorkflow(saveDraft);
+  const discardMutation = useWorkflow(discardDraft);
   const [isTextOpen, setIsTextOpen] = useState(false);
   const [isDiscarding, setIsDiscarding] = useState(false);
   const openText = (): void => setIsTextOpen(true);
@@ -38,13 +44,15 @@ export function DraftForm({ draft }: { draft: CaptureJob }): ReactNode {
   const position = getBatchPosition(jobs, draft);
 
   const handleSave = async (details: EventDetails): Promise<void> => {
-    await save.mutateAsync({ draft, details });
+    onClosing();
+    await saveMutation.mutateAsync({ id: draft.id, details });
     router.replace(nextDraft ? `/review/${nextDraft.id}` : `/event/${draft.id}`);
   };
 
   const handleDiscard = (): void => {
+    onClosing();
     setIsDiscarding(true);
-    discard.mutate(draft.id, {
+    discardMutation.mutate(draft.id, {
       onSuccess: () => (nextDraft ? router.replace(`/review/${nextDraft.id}`) : navigateBack()),
       onError: () => setIsDiscarding(false),
     });
@@ -52,7 +60,7 @@ export function DraftForm({ draft }: { draft: CaptureJob }): ReactNode {
 
   const firstFields = (
     <>
-      {discard.isError && <Banner tone="danger" message={t('errors.changeFailed')} />}
+      {discardMutation.isError && <Banner tone="danger" message={t('errors.changeFailed')} />}
       <DraftStatusBanner draft={draft} />
       <DuplicateEventBanner draftId={draft.id} />
       <View style={styles.row}>

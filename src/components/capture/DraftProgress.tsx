@@ -2,7 +2,7 @@ import ScanText from 'lucide-react-native/icons/scan-text';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { useCaptureJobs } from '@/hooks/useCapture';
+import { useCaptureJobs } from '@/hooks/captureHooks';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useTheme } from '@/hooks/useTheme';
 import type { CaptureJob } from '@/lib/capture/CaptureJob';

@@ -3,7 +3,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useDraftStatus } from '@/hooks/useCapture';
+import { useDraftStatus } from '@/hooks/captureHooks';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import type { CaptureJob } from '@/lib/capture/CaptureJob';
 import { buildEventTitle } from '@/lib/event/buildEventTitle';

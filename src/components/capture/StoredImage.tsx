@@ -3,7 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { useImageUri } from '@/hooks/useCapture';
+import { useImageUri } from '@/hooks/captureHooks';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { RADII } from '@/theme/tokens';
 

@@ -4,7 +4,7 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 
-import { useDraftStatus } from '@/hooks/useCapture';
+import { useDraftStatus } from '@/hooks/captureHooks';
 import { useEventFormSchedule, useEventFormTitleFields } from '@/hooks/useEventForm';
 import { useEvents } from '@/hooks/useEvents';
 import { useLocalizer } from '@/hooks/useLocalizer';

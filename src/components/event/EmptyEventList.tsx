@@ -6,19 +6,19 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
 import { useLocalizer } from '@/hooks/useLocalizer';
+import { useOpenAddSheet } from '@/hooks/useOpenAddSheet';
 import type { EventFilter } from '@/lib/event/partitionEvents';
 
 import { Button } from '../ui/Button';
 import { StatusView } from '../ui/StatusView';
 import { InvitationIllustration } from './InvitationIllustration';
-import { useAddEvent } from './useAddEvent';
 
 const FILTER_ICONS = { upcoming: CalendarPlus, past: History, undated: CalendarCheck, all: undefined };
 
 /** The `all` filter is empty only when the app has no events, so it has the illustration. */
 export function EmptyEventList({ filter }: { filter: EventFilter }): ReactNode {
   const { t } = useLocalizer();
-  const addEvent = useAddEvent();
+  const openAddSheet = useOpenAddSheet();
 
   return (
     <StatusView
@@ -28,7 +28,7 @@ export function EmptyEventList({ filter }: { filter: EventFilter }): ReactNode {
       message={t(`home.empty.${filter}.message`)}
     >
       {(filter === 'all' || filter === 'upcoming') && (
-        <Button label={t('event.add')} icon={Plus} onPress={addEvent} />
+        <Button label={t('event.add')} icon={Plus} onPress={openAddSheet} />
       )}
       {filter === 'all' && (
         <Button

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useToday } from '@/hooks/useClock';
+import { useToday } from '@/hooks/clockHooks';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { buildEventTitle } from '@/lib/event/buildEventTitle';
 import type { DatedEvent } from '@/lib/event/Event';
@@ -16,6 +16,7 @@ import { OCCASION_ICONS } from './occasionIcons';
 import { openEvent } from './openEvent';
 
 export const EVENT_CARD_WIDTH = 240;
+const MAX_LARGE_TITLE_LENGTH = 22;
 
 interface EventCardProps {
   event: DatedEvent;
@@ -25,6 +26,7 @@ interface EventCardProps {
 export function EventCard({ event, hasConflict }: EventCardProps): ReactNode {
   const { locale, formatList, formatRelativeDay, formatTime, formatWeekday } = useLocalizer();
   const today = useToday();
+  const title = buildEventTitle(event, locale);
 
   return (
     <Touchable onPress={() => openEvent(event.id)} style={styles.card}>
@@ -34,13 +36,13 @@ export function EventCard({ event, hasConflict }: EventCardProps): ReactNode {
         {formatRelativeDay(event.date, today, event.startTime)}
       </AppText>
       <AppText
-        variant="cardTitle"
+        variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'longCardTitle' : 'cardTitle'}
         color="onPrimary"
         isCentered
         numberOfLines={2}
         maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
       >
-        {buildEventTitle(event, locale)}
+        {title}
       </AppText>
       <AppText variant="bodyStrong" color="onPrimary" isCentered style={styles.schedule}>
         {formatList([formatWeekday(event.date), event.startTime && formatTime(event.startTime)])}

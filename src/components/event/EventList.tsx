@@ -2,7 +2,7 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useToday } from '@/hooks/useClock';
+import { useToday } from '@/hooks/clockHooks';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { getCalendarMonth } from '@/lib/date/calendarMonth';
 import type { LocalDate } from '@/lib/date/localDate';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useNow } from '@/hooks/useClock';
+import { useNow } from '@/hooks/clockHooks';
 import type { Event } from '@/lib/event/Event';
 import { getFeaturedEvents } from '@/lib/event/getFeaturedEvents';
 

@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useNow } from '@/hooks/useClock';
+import { useNow } from '@/hooks/clockHooks';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useWorkflow } from '@/hooks/useWorkflow';
 import { buildEventTitle } from '@/lib/event/buildEventTitle';
@@ -32,7 +32,7 @@ interface EventActionsProps {
 export function EventActions({ event, hasDeleteError, onDelete }: EventActionsProps): ReactNode {
   const { t, locale } = useLocalizer();
   const now = useNow();
-  const update = useWorkflow(updateEvent);
+  const updateMutation = useWorkflow(updateEvent);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const tense = hasDate(event) && getEventPhase(event, now) !== 'upcoming' ? 'past' : 'future';
 
@@ -43,7 +43,7 @@ export function EventActions({ event, hasDeleteError, onDelete }: EventActionsPr
 
   return (
     <View style={styles.container}>
-      {(update.isError || hasDeleteError) && <InlineMessage message={t('errors.changeFailed')} />}
+      {(updateMutation.isError || hasDeleteError) && <InlineMessage message={t('errors.changeFailed')} />}
       <View style={styles.row}>
         {ATTENDANCE_OPTIONS.map(({ attendance, icon }) => (
           <Chip
@@ -52,7 +52,7 @@ export function EventActions({ event, hasDeleteError, onDelete }: EventActionsPr
             icon={icon}
             isSelected={event.attendance === attendance}
             onPress={() =>
-              update.mutate({
+              updateMutation.mutate({
                 id: event.id,
                 attendance: event.attendance === attendance ? 'unknown' : attendance,
               })

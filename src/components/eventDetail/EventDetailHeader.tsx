@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useNow } from '@/hooks/useClock';
+import { useNow } from '@/hooks/clockHooks';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { toLocalDate } from '@/lib/date/localDate';
 import { buildEventTitle } from '@/lib/event/buildEventTitle';

@@ -4,7 +4,7 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useImageUri } from '@/hooks/useCapture';
+import { useImageUri } from '@/hooks/captureHooks';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { RADII } from '@/theme/tokens';
 

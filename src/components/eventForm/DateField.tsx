@@ -2,13 +2,13 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { type ReactNode, useState } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { useToday } from '@/hooks/useClock';
+import { useToday } from '@/hooks/clockHooks';
 import { useEventFormField } from '@/hooks/useEventForm';
 import { useEvents } from '@/hooks/useEvents';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { getAllowedDateRange } from '@/lib/date/dateRange';
 import { getDateShortcuts } from '@/lib/date/getDateShortcuts';
-import { getYear, type LocalDate } from '@/lib/date/localDate';
+import { getWeekdayIndex, getYear, type LocalDate } from '@/lib/date/localDate';
 
 import { DatePicker } from '../calendar/DatePicker';
 import { useEventAnnotations } from '../calendar/useEventAnnotations';
@@ -22,14 +22,20 @@ interface DateSheetContentProps {
 }
 
 function DateSheetContent({ value, onSelect }: DateSheetContentProps): ReactNode {
-  const { t, formatRelativeDay, formatWeekday } = useLocalizer();
+  const { t, formatRelativeDay, formatShortWeekday, formatWeekday } = useLocalizer();
   const today = useToday();
   const getAnnotation = useEventAnnotations(useEvents());
   const { relativeDates, weekendDates } = getDateShortcuts(today);
 
   const shortcuts: ChipOption<LocalDate | null>[] = [
     ...relativeDates.map((date) => ({ value: date, label: formatRelativeDay(date, today) })),
-    ...weekendDates.map((date) => ({ value: date, label: formatWeekday(date) })),
+    ...weekendDates.map((date) => ({
+      value: date,
+      label: t('form.weekdayShortcut', {
+        weekday: formatWeekday(date),
+        shortWeekday: formatShortWeekday(getWeekdayIndex(date)),
+      }),
+    })),
     { value: null, label: t('event.noDate') },
   ];
 

@@ -2,7 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { type ReactNode, useState } from 'react';
 
-import { useNow } from '@/hooks/useClock';
+import { useNow } from '@/hooks/clockHooks';
 import { useEventFormField, useEventFormSchedule } from '@/hooks/useEventForm';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { formatReminderSummary } from '@/i18n/formatReminder';
@@ -28,10 +28,10 @@ export function RemindersField(): ReactNode {
   const closeSheet = (): void => setIsSheetOpen(false);
 
   const enabledReminders = reminders.filter((reminder) => reminder.enabled);
-  const lateReminders = enabledReminders.filter((reminder) =>
+  const flaggedReminders = enabledReminders.filter((reminder) =>
     ['passed', 'afterStart'].includes(getReminderStatus(reminder, schedule, now)),
   );
-  const timelyReminders = enabledReminders.filter((reminder) => !lateReminders.includes(reminder));
+  const unflaggedReminders = enabledReminders.filter((reminder) => !flaggedReminders.includes(reminder));
   const fallback = suggestFallbackReminder(reminders, schedule, now);
 
   return (
@@ -40,10 +40,10 @@ export function RemindersField(): ReactNode {
         <ListRow
           icon={enabledReminders.length > 0 ? Bell : BellOff}
           title={t('reminders.count', { count: enabledReminders.length })}
-          subtitle={formatReminderSummary(timelyReminders, schedule.date, localizer)}
+          subtitle={formatReminderSummary(unflaggedReminders, schedule.date, localizer)}
           onPress={() => setIsSheetOpen(true)}
         />
-        {lateReminders.map((reminder, index) => (
+        {flaggedReminders.map((reminder, index) => (
           <ReminderRow key={index} reminder={reminder} schedule={schedule} />
         ))}
       </Panel>

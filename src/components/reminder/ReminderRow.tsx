@@ -4,7 +4,7 @@ import Moon from 'lucide-react-native/icons/moon';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactNode } from 'react';
 
-import { useNow } from '@/hooks/useClock';
+import { useNow } from '@/hooks/clockHooks';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { formatReminder } from '@/i18n/formatReminder';
 import type { EventSchedule } from '@/lib/event/Event';

@@ -1,9 +1,10 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, LocaleProvider, ThemeProvider } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useTheme } from '@/hooks/useTheme';
+
+import { SheetProvider } from '../ui/SheetProvider';
 
 /** Gives the navigators the app's direction and background, and hosts the sheets above them. */
 export function NavigationProviders({ children }: { children: ReactNode }): ReactNode {
@@ -18,7 +19,7 @@ export function NavigationProviders({ children }: { children: ReactNode }): Reac
   return (
     <LocaleProvider direction={direction}>
       <ThemeProvider value={navigationTheme}>
-        <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+        <SheetProvider>{children}</SheetProvider>
       </ThemeProvider>
     </LocaleProvider>
   );

@@ -8,10 +8,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useLocalizer } from '@/hooks/useLocalizer';
+import { useOpenAddSheet } from '@/hooks/useOpenAddSheet';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { RADII, SPACING } from '@/theme/tokens';
 
-import { useAddEvent } from '../event/useAddEvent';
 import { AppText } from '../ui/AppText';
 import { playSelectionHaptic } from '../ui/haptics';
 import { Icon } from '../ui/Icon';
@@ -55,7 +55,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   const { t } = useLocalizer();
   const bottom = useTabBarOffset();
-  const addEvent = useAddEvent();
+  const openAddSheet = useOpenAddSheet();
   const tabNames = state.routeNames as TabName[];
 
   const selectTab = (name: TabName): void => {
@@ -65,7 +65,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
 
   return (
     <>
-      <TabBarScrim />{' '}
+      <TabBarScrim />
       <View style={[styles.container, { bottom }]}>
         <View role="tablist" style={styles.bar}>
           <SlidingSelection
@@ -84,7 +84,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
           </SlidingSelection>
         </View>
         {TABS[tabNames[state.index]].hasAddButton && (
-          <Touchable aria-label={t('event.add')} onPress={addEvent} style={styles.addButton}>
+          <Touchable aria-label={t('event.add')} onPress={openAddSheet} style={styles.addButton}>
             <Icon icon={Plus} size="xl" color="onPrimary" />
           </Touchable>
         )}

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { useCountdown } from '@/hooks/useCountdown';
@@ -5,7 +6,7 @@ import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import type { PhoneVerificationControls } from '@/hooks/usePhoneVerification';
 import { OTP_CODE_LENGTH } from '@/lib/api/constants';
-import { formatMobileNumber } from '@/lib/tribes/parseMobileNumber';
+import { formatMobileNumber } from '@/lib/tribes/formatMobileNumber';
 
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -41,7 +42,7 @@ export function CodeStep({ verification, stepCount, submitLabel }: CodeStepProps
   const [submittedCode, setSubmittedCode] = useState('');
   const isRefusedCode = code === submittedCode && failure?.error?.code === 'code_incorrect';
 
-  useHardwareBack(true, returnToForm);
+  useHardwareBack(useIsFocused(), returnToForm);
 
   const handleSubmit = (): void => {
     setSubmittedCode(code);

@@ -4,9 +4,9 @@ import { type ReactNode, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { useToday } from '@/hooks/useClock';
+import { useToday } from '@/hooks/clockHooks';
+import { useMonthEntries } from '@/hooks/tribeHooks';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { useMonthEntries } from '@/hooks/useTribes';
 import type { registration } from '@/i18n/en';
 import { MAX_ENTRY_TEXT_LENGTH } from '@/lib/api/constants';
 import type { LocalDate } from '@/lib/date/localDate';
@@ -105,10 +105,9 @@ export function RegistrationFields({ control, tribeId }: RegistrationFieldsProps
       <TribeField />
       <WeddingDateField control={control} tribeId={tribeId} />
       <View style={styles.row}>
-        {' '}
         <TextField {...groomFamilyName} {...nameProps} label={t('registration.groomFamilyName')} />
         <TextField {...brideFamilyName} {...nameProps} label={t('registration.brideFamilyName')} />
-      </View>{' '}
+      </View>
       <TextField {...city} label={t('registration.city')} icon={MapPin} autoCapitalize="words" />
       <PhoneField {...phone} />
     </>

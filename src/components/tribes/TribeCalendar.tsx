@@ -4,7 +4,7 @@ import Gem from 'lucide-react-native/icons/gem';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useToday } from '@/hooks/useClock';
+import { useToday } from '@/hooks/clockHooks';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import type { PublicEntry } from '@/lib/api/schemas';
 import { groupBy } from '@/lib/collection/groupBy';
@@ -39,7 +39,7 @@ interface TribeCalendarProps {
   entries: readonly PublicEntry[] | undefined;
   selectedDate: LocalDate;
   onSelectDate(date: LocalDate): void;
-  /** Replaces the list of entries. */
+  /** Replaces the days, the entries and the register button. */
   failureView?: ReactNode;
 }
 

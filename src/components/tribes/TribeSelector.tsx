@@ -4,8 +4,8 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useTribeSelection } from '@/hooks/tribeHooks';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { useTribeSelection } from '@/hooks/useTribes';
 import { useWorkflow } from '@/hooks/useWorkflow';
 import { COUNTRY_CODES } from '@/lib/api/constants';
 import { getTribeName } from '@/lib/tribes/searchTribes';

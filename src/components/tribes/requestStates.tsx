@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import type { RemoteRefresh } from '@/hooks/useRemoteRefresh';
 import { formatApiFailure } from '@/i18n/formatApiFailure';
-import type { ApiFailure } from '@/services/api/sendApiRequest';
+import type { ApiFailure } from '@/lib/api/ApiResult';
 
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';

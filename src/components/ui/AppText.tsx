@@ -41,6 +41,7 @@ export function AppText({
         isCentered ? styles.centered : styles.start,
         { color: colors[color] },
         style,
+        isCompact && styles.compact,
       ]}
     />
   );
@@ -52,5 +53,7 @@ const styles = StyleSheet.create({
   ltr: { writingDirection: 'ltr' },
   // iOS aligns text to the start of the layout only when textAlign is 'left'; Android does so when it is unset.
   start: Platform.OS === 'ios' ? { textAlign: 'left' } : {},
+  // iOS does not shrink a line height, so after a rounding error no size fits and the text becomes tiny.
+  compact: Platform.OS === 'ios' ? { lineHeight: undefined } : {},
   centered: { textAlign: 'center' },
 });

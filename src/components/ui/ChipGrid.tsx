@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { splitIntoChunks } from '@/lib/collection/splitIntoChunks';
-import { SPACING } from '@/theme/tokens';
+import { MIN_TOUCH_SIZE, SPACING } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { Chip } from './Chip';
@@ -68,7 +68,7 @@ export function ChipGrid<Value>({
 const styles = StyleSheet.create({
   gap: { gap: SPACING.sm },
   narrowGap: { gap: SPACING.xs },
-  row: { flexDirection: 'row' },
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
   equalChip: { flex: 1 },
-  proportionalChip: { flexGrow: 1, flexShrink: 1 },
+  proportionalChip: { flexGrow: 1, minWidth: MIN_TOUCH_SIZE },
 });

@@ -19,8 +19,6 @@ export interface ListRowProps {
   /** Shown at the end, outside the pressable area, in the position of the chevron. */
   trailing?: ReactNode;
   onPress?(): void;
-  /** Replaces the text as the name of a pressable row. */
-  accessibilityLabel?: string;
 }
 
 export function ListRow({
@@ -31,7 +29,6 @@ export function ListRow({
   leading,
   trailing,
   onPress,
-  accessibilityLabel,
 }: ListRowProps): ReactNode {
   const chevrons = useChevrons();
   const mainStyle = [styles.main, Boolean(trailing) && styles.mainBeforeTrailing];
@@ -55,7 +52,7 @@ export function ListRow({
   return (
     <View style={styles.row}>
       {onPress ? (
-        <Touchable onPress={onPress} aria-label={accessibilityLabel} style={mainStyle}>
+        <Touchable onPress={onPress} style={mainStyle}>
           {content}
           {!trailing && <Icon icon={chevrons.forward} color="textMuted" />}
         </Touchable>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 
 import { createThemedStyles } from '@/hooks/useTheme';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/theme/tokens';
@@ -23,7 +23,6 @@ interface SegmentedControlProps<Value> {
   segments: readonly Segment<Value>[];
   value: Value;
   onChange(value: Value): void;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function SegmentedControl<Value extends string>({
@@ -32,7 +31,6 @@ export function SegmentedControl<Value extends string>({
   segments,
   value,
   onChange,
-  style,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
   const isTabList = role === 'tab';
@@ -43,7 +41,7 @@ export function SegmentedControl<Value extends string>({
   };
 
   return (
-    <View role={isTabList ? 'tablist' : 'radiogroup'} aria-label={label} style={[styles.control, style]}>
+    <View role={isTabList ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.control}>
       <SlidingSelection
         selectedIndex={segments.findIndex((segment) => segment.value === value)}
         indicatorStyle={styles.indicator}

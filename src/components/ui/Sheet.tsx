@@ -17,6 +17,7 @@ import { RADII, SPACING } from '@/theme/tokens';
 import { TIMING_CONFIG } from './animation';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { OpenSheetEffects } from './SheetProvider';
 
 /** The library's default labels are in English; the close button serves screen readers instead. */
 const NO_ACCESSIBILITY_PROPS = {
@@ -91,35 +92,38 @@ export function Sheet({ title, isOpen, onClose, onDismissed, children }: SheetPr
   };
 
   return (
-    <BottomSheetModal
-      ref={modalRef}
-      {...NO_ACCESSIBILITY_PROPS}
-      stackBehavior="push"
-      topInset={insets.top + SPACING.lg}
-      animationConfigs={TIMING_CONFIG}
-      backdropComponent={Backdrop}
-      backgroundComponent={Background}
-      handleComponent={Handle}
-      onDismiss={handleDismiss}
-    >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={onClose}
-          style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
-        >
-          <View style={styles.header}>
-            <AppText variant="heading" role="heading" style={styles.title}>
-              {title}
-            </AppText>
-            <IconButton icon={X} label={t('common.close')} variant="plain" onPress={onClose} />
+    <>
+      {isOpen && <OpenSheetEffects onClose={onClose} />}
+      <BottomSheetModal
+        ref={modalRef}
+        {...NO_ACCESSIBILITY_PROPS}
+        stackBehavior="push"
+        topInset={insets.top + SPACING.lg}
+        animationConfigs={TIMING_CONFIG}
+        backdropComponent={Backdrop}
+        backgroundComponent={Background}
+        handleComponent={Handle}
+        onDismiss={handleDismiss}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            onAccessibilityEscape={onClose}
+            style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+          >
+            <View style={styles.header}>
+              <AppText variant="heading" role="heading" style={styles.title}>
+                {title}
+              </AppText>
+              <IconButton icon={X} label={t('common.close')} variant="plain" onPress={onClose} />
+            </View>
+            {children}
           </View>
-          {children}
-        </View>
-      </BottomSheetScrollView>
-    </BottomSheetModal>
+        </BottomSheetScrollView>
+      </BottomSheetModal>
+    </>
   );
 }
 

@@ -6,7 +6,7 @@ import { createResponseCacheTable } from './createResponseCacheTable';
 import { createSyncTable } from './createSyncTable';
 
 /** The entry at index n upgrades `user_version` n to n + 1. Append only: a released entry never changes. */
-export const MIGRATIONS: readonly string[] = [
+const MIGRATIONS: readonly string[] = [
   createEventTables,
   createCaptureTable,
   createResponseCacheTable,

@@ -29,7 +29,7 @@ export const home = {
   carousel: 'دعوات هذا الأسبوع',
   filters: 'عرض الدعوات',
   filter: { upcoming: 'القادمة', past: 'السابقة', undated: 'بلا تاريخ', all: 'الكل' },
-  pastMonth: '{{month}}، السابقة',
+  pastMonth: '{{month}} (دعوات سابقة)',
   empty: {
     all: {
       title: 'لا توجد دعوات بعد',

@@ -25,6 +25,7 @@ export const form = {
   endTimePlaceholder: 'اختياري',
   endsNextDay: 'تنتهي في اليوم التالي',
   commonTimes: 'الأوقات المعتادة',
+  weekdayShortcut: '{{weekday}}',
   dateShortcuts: 'أيام قريبة',
   period: 'صباحًا أو مساءً',
   hour: 'الساعة',

@@ -19,7 +19,7 @@ export const reminders = {
   dayCount_few: '{{count, digits}} أيام',
   dayCount_many: '{{count, digits}} يومًا',
   dayCount_other: '{{count, digits}} يوم',
-  day: 'قبل الموعد بكم؟',
+  day: 'قبل الموعد بكم يوم؟',
   summaryItem: '{{day}} {{time}}',
   status: {
     disabled: 'متوقف',

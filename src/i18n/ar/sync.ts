@@ -1,5 +1,5 @@
 export const sync = {
-  featureName: { live: 'المزامنة والنسخ', deviceBackup: 'النسخ الاحتياطي' },
+  featureName: { live: 'المزامنة', deviceBackup: 'النسخ الاحتياطي' },
   status: {
     working: { summary: 'نحدّث نسختك…', explanation: 'يمكنك متابعة استخدام التطبيق.' },
     upToDate: {
@@ -47,7 +47,7 @@ export const backup = {
   importHint: 'ترى ما سيُضاف قبل أن نضيفه',
   working: 'نجهّز الملف…',
   toAdd: 'للإضافة إلى دعواتك',
-  toUpdate: 'للتحديث بما هو أحدث في الملف',
+  toUpdate: 'في الملف نسخة أحدث',
   importNote: 'لن نحذف شيئًا من دعواتك. الصور ليست في الملف.',
   confirmImport: 'استورد',
   imported: 'تم الاستيراد.',

@@ -4,15 +4,15 @@ export const network = {
   serverError: 'حدث خلل عندنا. حاول بعد قليل.',
   connectToView: 'اتصل بالإنترنت للعرض',
   loadFailed: 'تعذّر التحميل',
-  cachedOffline: 'لا اتصال، وهذا آخر ما وصلنا.',
-  cachedFailure: 'تعذّر التحديث، وهذا آخر ما وصلنا.',
+  cachedOffline: 'لا يوجد اتصال. نعرض آخر نسخة محفوظة.',
+  cachedFailure: 'تعذّر التحديث. نعرض آخر نسخة محفوظة.',
   updatedAt: 'آخر تحديث {{time}}',
   refresh: 'حدّث',
-  retryAfter_one: 'يلزم الانتظار دقيقة.',
-  retryAfter_two: 'يلزم الانتظار دقيقتين.',
-  retryAfter_few: 'يلزم الانتظار {{count, digits}} دقائق.',
-  retryAfter_many: 'يلزم الانتظار {{count, digits}} دقيقة.',
-  retryAfter_other: 'يلزم الانتظار {{count, digits}} دقيقة.',
+  retryAfter_one: 'يمكنك المحاولة بعد دقيقة.',
+  retryAfter_two: 'يمكنك المحاولة بعد دقيقتين.',
+  retryAfter_few: 'يمكنك المحاولة بعد {{count, digits}} دقائق.',
+  retryAfter_many: 'يمكنك المحاولة بعد {{count, digits}} دقيقة.',
+  retryAfter_other: 'يمكنك المحاولة بعد {{count, digits}} دقيقة.',
 };
 
 export const tribes = {
@@ -26,7 +26,7 @@ export const tribes = {
   search: 'ابحث عن قبيلتك',
   firstVisit: {
     title: 'ليالي قبيلتك في تقويم واحد',
-    message: 'اعرف كم زواجًا في كل ليلة، وسجّل زواجك ليعرفه جماعتك.',
+    message: 'اعرف كم زواجًا في كل ليلة، وسجّل زواجك لتعرف به جماعتك.',
   },
   unlisted: {
     title: 'لم تجد قبيلتك؟',

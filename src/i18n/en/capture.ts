@@ -4,7 +4,7 @@ export const capture = {
     paste: { title: 'Paste text', message: 'An invitation message you copied' },
     manual: { title: 'Type it yourself', message: 'The occasion, name and date' },
   },
-  failed: 'Could not take in the invitation. Check that your phone has free space and try again.',
+  failed: 'Could not add the invitation. Check that your phone has free space and try again.',
   howItWorks: 'How capture works',
   auto: { title: 'Auto-capture', message: 'From new screenshots' },
   withoutPermission: 'Share from any app, or type it yourself',
@@ -50,7 +50,7 @@ export const paste = {
 };
 
 export const review = {
-  title: 'Review invitation',
+  title: 'Review',
   batchTitle: 'Review {{current, digits}} of {{total, digits}}',
   readingBatch: 'Reading image {{current, digits}} of {{total, digits}}',
   listTitle: 'Needs review',
@@ -87,11 +87,11 @@ export const review = {
     ready: { title: 'Ready to review' },
     offline: {
       title: 'Needs review, and you are offline',
-      message: 'The details fill in when you are back online, or type them yourself.',
+      message: 'The details fill in when you are back online. You can also type them yourself.',
     },
     waiting: {
       title: 'Could not get the details yet',
-      message: 'We will try again later, or type them yourself.',
+      message: 'We will try again later. You can also type them yourself.',
     },
     retriesExhausted: {
       title: 'Could not get the details',

@@ -17,7 +17,7 @@ export const event = {
   count_other: '{{count, digits}} invitations',
   attendance: {
     future: { attended: 'Going', skipped: 'Not going' },
-    past: { attended: 'Attended', skipped: 'Missed' },
+    past: { attended: 'Attended', skipped: 'Didn’t go' },
   },
 };
 
@@ -26,7 +26,7 @@ export const home = {
   carousel: 'This week’s invitations',
   filters: 'Show invitations',
   filter: { upcoming: 'Upcoming', past: 'Past', undated: 'No date', all: 'All' },
-  pastMonth: '{{month}}, past',
+  pastMonth: '{{month}} (past)',
   empty: {
     all: {
       title: 'No invitations yet',

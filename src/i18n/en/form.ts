@@ -25,6 +25,7 @@ export const form = {
   endTimePlaceholder: 'Optional',
   endsNextDay: 'Ends the next day',
   commonTimes: 'Usual times',
+  weekdayShortcut: '{{shortWeekday}}',
   dateShortcuts: 'Nearby days',
   period: 'AM or PM',
   hour: 'Hour',

@@ -4,12 +4,12 @@ export const network = {
   serverError: 'Something went wrong on our side. Try again shortly.',
   connectToView: 'Connect to view',
   loadFailed: 'Could not load',
-  cachedOffline: 'No connection. This is the last update.',
-  cachedFailure: 'Could not refresh. This is the last update.',
+  cachedOffline: 'No connection. Showing the last saved version.',
+  cachedFailure: 'Could not refresh. Showing the last saved version.',
   updatedAt: 'Updated at {{time}}',
   refresh: 'Refresh',
-  retryAfter_one: 'The wait is one minute.',
-  retryAfter_other: 'The wait is {{count, digits}} minutes.',
+  retryAfter_one: 'You can try again in a minute.',
+  retryAfter_other: 'You can try again in {{count, digits}} minutes.',
 };
 
 export const tribes = {
@@ -23,7 +23,7 @@ export const tribes = {
   search: 'Search for your tribe',
   firstVisit: {
     title: 'Your tribe’s nights in one calendar',
-    message: 'See how many weddings each night has, and register yours so that your people know.',
+    message: 'See how many weddings each night has, and register yours so your relatives know.',
   },
   unlisted: {
     title: 'Tribe not listed?',
@@ -31,9 +31,9 @@ export const tribes = {
     contact: 'We are sorry, and would be glad to add it. Write to {{email, isolate}}',
     write: 'Write to us',
   },
-  entryCount_zero: 'No approved wedding is listed this night',
-  entryCount_one: '{{count, digits}} wedding this night',
-  entryCount_other: '{{count, digits}} weddings this night',
+  entryCount_zero: 'No approved weddings on this night',
+  entryCount_one: '{{count, digits}} wedding on this night',
+  entryCount_other: '{{count, digits}} weddings on this night',
   register: 'Register my wedding',
 };
 
@@ -43,14 +43,14 @@ export const registration = {
   familyPlaceholder: 'Family name only',
   city: 'City',
   phone: 'Mobile number',
-  phonePlaceholder: 'Your code is sent here',
+  phonePlaceholder: 'We text a code to this number',
   publicFields:
     'Everyone can see only the date, the two family names and the city. Your number is never shown.',
   submit: 'Send for review',
   done: {
     title: 'Received, and congratulations',
     message: 'The wedding appears in the tribe calendar once one of our staff has reviewed it.',
-    action: 'Follow your submission',
+    action: 'Track your submission',
   },
   errors: {
     familyNameRequired: 'Type the family name',

@@ -41,4 +41,5 @@ export const INSTALL_ID_HEADER = 'x-install-id';
 export const IDEMPOTENCY_KEY_HEADER = 'idempotency-key';
 
 export const OTP_CODE_LENGTH = 6;
+export const MAX_CODE_ATTEMPT_COUNT = 3;
 export const MAX_ENTRY_TEXT_LENGTH = 60;

@@ -6,7 +6,7 @@ export type CaptureState = 'detected' | 'ocr_done' | 'parsed' | 'failed' | 'dism
 
 export type CaptureError = 'noText' | 'unreadable' | 'unsupported' | 'textTooLong' | 'retriesExhausted';
 
-/** One image or text on its way to becoming an event. While the user can review it, it is a draft. */
+/** The processing state of one captured image or text. While the user can review it, it is a draft. */
 export interface CaptureJob {
   /** Also the id of the event that it becomes. */
   id: string;
@@ -29,21 +29,17 @@ export interface CaptureJob {
   createdAt: number;
 }
 
+const EMPTY_CONTENT = { imageId: null, rawText: '', parsedInvitation: null, error: null };
+
 /** A dismissed job keeps no content. Its row only prevents a second capture of the same screenshot. */
-export const DISMISSAL = {
-  state: 'dismissed',
-  imageId: null,
-  rawText: '',
-  parsedInvitation: null,
-  error: null,
-} satisfies Partial<CaptureJob>;
+export const DISMISSAL: Partial<CaptureJob> = { ...EMPTY_CONTENT, state: 'dismissed' };
 
 export function buildCaptureJob(
   origin: Pick<CaptureJob, 'id' | 'batchId' | 'source' | 'assetId' | 'createdAt'>,
 ): CaptureJob {
   return {
     ...origin,
-    ...DISMISSAL,
+    ...EMPTY_CONTENT,
     state: 'detected',
     recognitionAttemptCount: 0,
     parseFailureCount: 0,

@@ -9,6 +9,12 @@ describe('redactSensitiveNumbers', () => {
     '00971-50-000-1234',
     '(011) 400 0123',
     '055.000.1234',
+    '055ـ000ـ1234',
+    '٠٥٥٫٠٠٠٫١٢٣٤',
+    '055—000—1234',
+    '055_000_1234',
+    'wa.me/966550001234',
+    'https://api.whatsapp.com/send?phone=966550001234',
     '9900 0123',
     '99 00 01 23',
     '99-00-01-23',
@@ -25,6 +31,13 @@ describe('redactSensitiveNumbers', () => {
     'QA58DOHB00001234567890ABCDEFG',
   ])('removes %j', (number) => {
     expect(redactSensitiveNumbers(`رقم ${number} فقط`)).toBe('رقم  فقط');
+  });
+
+  it.each([
+    ['055 000 1234/5', '/5'],
+    ['99 00 01 56 / 66 00 01 23', ' / '],
+  ])('does not take the slash in %j for a date', (text, expectedText) => {
+    expect(redactSensitiveNumbers(text)).toBe(expectedText);
   });
 
   it.each([

@@ -10,6 +10,11 @@ describe('buildEventTitle in Arabic', () => {
     ['aqeeqah', 'عقيقه  عقيقة سالم', 'عقيقة سالم'],
     ['wedding', 'حفل زفاف فهد', 'زواج فهد'],
     ['wedding', 'دعوة حفل الزواج فهد', 'زواج فهد'],
+    ['wedding', 'زواج آل ناصر', 'زواج آل ناصر'],
+    ['wedding', 'زواج/ فهد', 'زواج فهد'],
+    ['wedding', 'زواج:فهد', 'زواج فهد'],
+    ['wedding', '🎉 *زواج* فهد', 'زواج فهد'],
+    ['wedding', 'دعوة لحفل زفاف فهد', 'زواج فهد'],
     ['wedding', 'خطوبة فهد', 'زواج فهد'],
     ['wedding', 'Wedding of فهد', 'زواج فهد'],
     ['engagement', 'عقد قران ريم', 'خطوبة ريم'],
@@ -50,6 +55,7 @@ describe('buildEventTitle in Arabic', () => {
 describe('buildEventTitle in English', () => {
   it.each<TitleCase>([
     ['wedding', 'WEDDING of Fahad', 'Wedding of Fahad'],
+    ['wedding', 'The Wedding of Al-Saad', 'Wedding of Al-Saad'],
     ['dinner', 'Fahad', 'Dinner for Fahad'],
     ['other', 'Majlis opening', 'Event: Majlis opening'],
   ])('joins %s and "%s"', (occasionType, subjectName, expectedTitle) => {

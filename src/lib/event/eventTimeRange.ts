@@ -22,7 +22,7 @@ export function getStartInstant(schedule: Dated<EventSchedule>): Date {
   return toInstant(schedule.date, getMinuteRange(schedule).start);
 }
 
-export function getEndInstant(schedule: Dated<EventSchedule>): Date {
+function getEndInstant(schedule: Dated<EventSchedule>): Date {
   return toInstant(schedule.date, getMinuteRange(schedule).end);
 }
 

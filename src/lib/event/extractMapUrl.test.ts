@@ -4,6 +4,10 @@ describe('extractMapUrl', () => {
   it.each([
     'https://maps.app.goo.gl/Ab12',
     'maps.app.goo.gl/Ab12',
+    'https://maps.app.goo.gl/Ab12📍',
+    '*https://maps.app.goo.gl/Ab12*',
+    '“https://maps.app.goo.gl/Ab12”',
+    'St.Regis maps.app.goo.gl/Ab12',
     'HTTPS://maps.app.goo.gl/Ab١٢',
     'موقع القاعة:https://maps.app.goo.gl/Ab12، حياكم',
     '\u200f(https://maps.app.goo.gl/Ab12).\r\n',

@@ -1,6 +1,6 @@
 import { toLatinDigits } from '../text/digits';
 
-const WORD_SEPARATOR = /[\s\p{Cf}<>"«»،]+/u;
+const WORD_SEPARATOR = /[\s\p{Cf}\p{Extended_Pictographic}<>"“”«»،*]+/u;
 const HTTP_SCHEME = /https?:\/\//i;
 /** A host name with a top-level domain, then an optional port and path. It excludes `user@host`. */
 const URL_WITHOUT_SCHEME = /^(?:[a-z0-9-]+\.)+[a-z]{2,}(?::[0-9]+)?(?:[/?#].*)?$/i;
@@ -18,9 +18,13 @@ function parseUrl(word: string): string | null {
   return URL_WITHOUT_SCHEME.test(address) ? scheme + address : null;
 }
 
-/** Returns the first http(s) link in `text`, preferring one that states its scheme, or null. */
+/** Returns the first http(s) link in `text`, preferring one with a scheme and then one with a path, or null. */
 export function extractMapUrl(text: string): string | null {
   const words = toLatinDigits(text).split(WORD_SEPARATOR);
-  const candidates = [...words.filter((word) => HTTP_SCHEME.test(word)), ...words];
+  const candidates = [
+    ...words.filter((word) => HTTP_SCHEME.test(word)),
+    ...words.filter((word) => word.includes('/')),
+    ...words,
+  ];
   return candidates.map(parseUrl).find((url) => url !== null) ?? null;
 }

@@ -1,6 +1,6 @@
-import { splitWords } from '../text/collapseWhitespace';
+import { collapseWhitespace } from '../text/collapseWhitespace';
 import { normalizeText } from '../text/normalizeText';
-import { OCCASION_TYPES, type OccasionType } from './Event';
+import { MAX_NAME_LENGTH, OCCASION_TYPES, type OccasionType } from './Event';
 import {
   AMBIGUOUS_ENGAGEMENT_WORD,
   OCCASION_PREFIX_WORDS,
@@ -8,25 +8,29 @@ import {
   OCCASION_TITLE_WORDS,
 } from './occasionWords';
 
-/** Returns `word` without spelling variants, punctuation and the article. */
+/** Splits after each separator and keeps it, so that joining the parts restores the text. */
+const WORD_BOUNDARY = /(?<=[ :/،,–—-])/;
+
+/** Returns `word` without spelling variants, punctuation, emoji and the article. The word آل is not an article. */
 function toToken(word: string): string {
   return normalizeText(word)
-    .replace(/[:،,.\-–—]/g, '')
-    .replace(/^ال/, '');
+    .replace(/[^\p{L}\p{N}]/gu, '')
+    .replace(/^ال(?=.)/, '');
 }
 
 const OCCASION_PHRASES: string[][] = OCCASION_TYPES.flatMap((type) => [
   ...Object.values(OCCASION_TITLE_WORDS[type]),
   ...OCCASION_SYNONYMS[type],
-]).map((phrase) => splitWords(phrase).map(toToken));
-const PREFIX_TOKENS = new Set(OCCASION_PREFIX_WORDS.map(toToken));
+]).map((phrase) => phrase.split(' ').map(toToken));
 const AMBIGUOUS_TOKEN = toToken(AMBIGUOUS_ENGAGEMENT_WORD);
-/** The empty token is free-standing punctuation, as in "زواج - فهد". */
+// The empty token is free-standing punctuation or an emoji, as in "زواج - فهد".
+const PREFIX_TOKENS = new Set([...OCCASION_PREFIX_WORDS.map(toToken), 'لحفل', 'the', '']);
 const CONNECTOR_TOKENS = new Set(['of', 'for', '']);
 
 /** Returns the token count of the occasion phrase that starts `tokens`, or 0. */
 function measureOccasionPhrase(tokens: string[], occasionType: OccasionType): number {
-  if (tokens[0] === AMBIGUOUS_TOKEN) return occasionType === 'engagement' && tokens.length > 1 ? 1 : 0;
+  if (tokens[0] === AMBIGUOUS_TOKEN)
+    return occasionType === 'engagement' && tokens.slice(1).some(Boolean) ? 1 : 0;
   return (
     OCCASION_PHRASES.find((phrase) => phrase.every((token, index) => tokens[index] === token))?.length ?? 0
   );
@@ -47,6 +51,8 @@ function countLeadingOccasionTokens(tokens: string[], occasionType: OccasionType
 
 /** Removes the leading occasion words of any type and language from `name`; the rest keeps its spelling. */
 export function stripOccasionWords(name: string, occasionType: OccasionType): string {
-  const words = splitWords(name);
-  return words.slice(countLeadingOccasionTokens(words.map(toToken), occasionType)).join(' ');
+  const words = collapseWhitespace(name).split(WORD_BOUNDARY);
+  // The live preview also receives text far past the length limit, so only its start is examined.
+  const tokens = words.slice(0, MAX_NAME_LENGTH).map(toToken);
+  return words.slice(countLeadingOccasionTokens(tokens, occasionType)).join('');
 }

@@ -1,12 +1,11 @@
-import { collapseWhitespace } from '../text/collapseWhitespace';
-import { normalizeText } from '../text/normalizeText';
+import { buildSearchKey } from '../text/search';
 import type { Event } from './Event';
 
 const MAX_SUGGESTION_COUNT = 3;
 
 export interface Venue {
   name: string;
-  normalizedName: string;
+  searchKey: string;
   mapUrl: string | null;
 }
 
@@ -16,9 +15,9 @@ export function collectVenues(events: readonly Event[]): Venue[] {
   const recentEvents = [...events].sort((first, second) => second.updatedAt - first.updatedAt);
   for (const { venueName, venueMapUrl } of recentEvents) {
     if (venueName === null) continue;
-    const normalizedName = normalizeText(venueName);
-    const venue = venues.get(normalizedName) ?? { name: venueName, normalizedName, mapUrl: null };
-    venues.set(normalizedName, { ...venue, mapUrl: venue.mapUrl ?? venueMapUrl });
+    const searchKey = buildSearchKey([venueName]);
+    const venue = venues.get(searchKey) ?? { name: venueName, searchKey, mapUrl: null };
+    venues.set(searchKey, { ...venue, mapUrl: venue.mapUrl ?? venueMapUrl });
   }
   return [...venues.values()];
 }
@@ -31,9 +30,9 @@ export function selectMapUrl(venue: Venue, typedMapUrl: string, venues: readonly
 
 /** Returns the venues that contain the typed name and would add something to what the form already holds. */
 export function suggestVenues(venues: readonly Venue[], typed: { name: string; mapUrl: string }): Venue[] {
-  const query = normalizeText(collapseWhitespace(typed.name));
+  const query = buildSearchKey([typed.name]);
   return venues
-    .filter((venue) => venue.normalizedName.includes(query))
-    .filter((venue) => venue.normalizedName !== query || (venue.mapUrl !== null && typed.mapUrl === ''))
+    .filter((venue) => venue.searchKey.includes(query))
+    .filter((venue) => venue.searchKey !== query || (venue.mapUrl !== null && typed.mapUrl === ''))
     .slice(0, MAX_SUGGESTION_COUNT);
 }

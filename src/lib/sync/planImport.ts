@@ -1,5 +1,6 @@
 import stringify from 'safe-stable-stringify';
 
+import { getNextTimestamp } from '../date/getNextTimestamp';
 import type { Event } from '../event/Event';
 import { mergePreferences, PREFERENCE_NAMES } from './mergePreferences';
 import { getRecordTimestamp, indexRecords, isTombstone, type SyncState } from './SyncState';
@@ -13,10 +14,10 @@ export interface ImportPlan {
 }
 
 /**
- * Returns what importing `backup` changes. An import never deletes, and it restores what was deleted: a restored
- * record gets the smallest timestamp that supersedes the deletion, so that it cannot overwrite a later edit.
+ * Returns what importing `backup` changes. An import never deletes, and it restores what was deleted. What it adds
+ * is dated `now`, so that it also outlasts a deletion or a reset that this phone has not merged yet.
  */
-export function planImport(local: SyncState, backup: SyncState): ImportPlan {
+export function planImport(local: SyncState, backup: SyncState, now: Date): ImportPlan {
   const localRecords = indexRecords(local);
   const addedEvents: Event[] = [];
   const updatedEvents: Event[] = [];
@@ -25,13 +26,13 @@ export function planImport(local: SyncState, backup: SyncState): ImportPlan {
     const record = localRecords.get(event.id);
     const localTimestamp = record ? getRecordTimestamp(record) : local.resetAt;
     if (!record || isTombstone(record))
-      addedEvents.push({ ...event, updatedAt: Math.max(event.updatedAt, localTimestamp + 1) });
+      addedEvents.push({ ...event, updatedAt: getNextTimestamp(localTimestamp, now) });
     else if (event.updatedAt > localTimestamp) updatedEvents.push(event);
   }
 
   const timestamps = Object.entries(backup.preferences.updatedAt).map(([name, timestamp]) => [
     name,
-    Math.max(timestamp, local.resetAt + 1),
+    name in local.preferences.updatedAt ? timestamp : getNextTimestamp(local.resetAt, now),
   ]);
   const preferences = mergePreferences(
     [local.preferences, { ...backup.preferences, updatedAt: Object.fromEntries(timestamps) }],

@@ -5,7 +5,7 @@ import { isZipLargerThan } from './isZipLargerThan';
 import type { SyncState } from './SyncState';
 import { manifestSchema, syncStateSchema } from './syncStateSchema';
 
-export const SNAPSHOT_FORMAT_VERSION = 1;
+const SNAPSHOT_FORMAT_VERSION = 1;
 export const MAX_SNAPSHOT_MEGABYTES = 50;
 export const MAX_SNAPSHOT_BYTES = MAX_SNAPSHOT_MEGABYTES * 1_000_000;
 

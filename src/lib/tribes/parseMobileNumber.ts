@@ -1,7 +1,6 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
 
 import { COUNTRY_CODES, type CountryCode } from '../api/constants';
-import { forceLeftToRight } from '../text/bidi';
 import { toLatinDigits } from '../text/digits';
 
 const SEPARATORS = /[\s\p{Cf}\p{Pd}().]/gu;
@@ -20,10 +19,4 @@ export function parseMobileNumber(text: string, defaultCountry?: CountryCode): s
       (candidate) => candidate?.isValid() && COUNTRY_CODES.some((country) => country === candidate.country),
     );
   return phoneNumber?.number ?? null;
-}
-
-/** Returns the number in groups, for display inside a sentence in either language and either numeral style. */
-export function formatMobileNumber(phoneE164: string): string {
-  const groupedNumber = parsePhoneNumberFromString(phoneE164)?.formatInternational() ?? phoneE164;
-  return forceLeftToRight(groupedNumber.replaceAll(' ', '\u00A0'));
 }

@@ -1,9 +1,10 @@
+import type { ApiResult } from '@/lib/api/ApiResult';
 import { type CountryCode, IDEMPOTENCY_KEY_HEADER, INSTALL_ID_HEADER } from '@/lib/api/constants';
 import type * as Api from '@/lib/api/schemas';
 import type { Locale } from '@/lib/settings/Preferences';
 
 import type { ApiTransport } from './ApiTransport';
-import { type ApiResult, sendApiRequest } from './sendApiRequest';
+import { sendApiRequest } from './sendApiRequest';
 
 export interface EntrySubmission {
   entry: Api.EntryRequest;

@@ -1,18 +1,9 @@
+import type { ApiResult } from '@/lib/api/ApiResult';
 import type { ApiError } from '@/lib/api/schemas';
 
 import type { ApiRequest, ApiResponse, ApiTransport } from './ApiTransport';
 
 const REQUEST_TIMEOUT_MS = 10_000;
-
-export type ApiFailure =
-  /** The phone has no connection, or the server cannot be reached. */
-  | { type: 'offline'; error?: undefined }
-  | { type: 'timeout'; error?: undefined }
-  | { type: 'refused'; error: ApiError }
-  /** `error` is absent if the response came from something other than the API, such as a proxy. */
-  | { type: 'serverError'; error?: ApiError };
-
-export type ApiResult<Data> = { ok: true; data: Data } | { ok: false; failure: ApiFailure };
 
 function parseJsonBody(body: string): object | null {
   try {

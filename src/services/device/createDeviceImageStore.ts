@@ -23,6 +23,14 @@ function deleteFile(file: File): void {
   if (file.exists) file.delete();
 }
 
+/** For an image that is shared from memory, the iOS extension leaves a second file that it never reports. */
+function deleteUnreportedShareCopies(): void {
+  const entries = Object.values(Paths.appleSharedContainers).flatMap((directory) => directory.list());
+  for (const entry of entries) {
+    if (entry.name.startsWith('screenshot_')) entry.delete();
+  }
+}
+
 /** An image id is a file name, because the absolute path of the app's directory changes with each iOS update. */
 export function createDeviceImageStore(): ImageStore {
   const directory = new Directory(Paths.document, IMAGE_DIRECTORY_NAME);
@@ -43,6 +51,7 @@ export function createDeviceImageStore(): ImageStore {
     deleteImage: async (imageId) => deleteFile(new File(directory, imageId)),
     async deleteTemporaryCopy(uri) {
       if (isTemporaryCopy(uri)) deleteFile(new File(uri));
+      deleteUnreportedShareCopies();
     },
   };
 }

@@ -53,6 +53,16 @@ describe('createDeviceNotificationService', () => {
     expect(await createDeviceNotificationService().getPermission()).toBe(expectedStatus);
   });
 
+  if (Platform.OS === 'android') {
+    it('reads a blocked channel as denied', async () => {
+      nativeModule.getNotificationChannelAsync.mockResolvedValueOnce({
+        importance: Notifications.AndroidImportance.NONE,
+      } as never);
+
+      expect(await createDeviceNotificationService().getPermission()).toBe('denied');
+    });
+  }
+
   it('reports the tap that launched the app once', () => {
     nativeModule.getLastNotificationResponse.mockReturnValue({
       notification: { request: { content: { data: { path: '/event/1' } } } },

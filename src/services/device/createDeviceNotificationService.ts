@@ -2,6 +2,7 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import type { NotificationContent, NotificationService, ScheduledNotification } from '../NotificationService';
+import type { PermissionStatus } from '../PermissionStatus';
 import { toPermissionStatus } from './toPermissionStatus';
 
 const CHANNEL_ID = 'reminders';
@@ -25,6 +26,14 @@ function toScheduledNotification({
     path: String(content.data?.path),
     fireAt: Number(content.data?.fireAt),
   };
+}
+
+/** On Android the user can block the channel while the app's permission stays granted. */
+async function getPermission(): Promise<PermissionStatus> {
+  const channel =
+    Platform.OS === 'android' ? await Notifications.getNotificationChannelAsync(CHANNEL_ID) : null;
+  if (channel?.importance === Notifications.AndroidImportance.NONE) return 'denied';
+  return toPermissionStatus(await Notifications.getPermissionsAsync());
 }
 
 function subscribeToTaps(listener: (path: string) => void): () => void {
@@ -61,7 +70,7 @@ export function createDeviceNotificationService(): NotificationService {
         importance: Notifications.AndroidImportance.HIGH,
       });
     },
-    getPermission: async () => toPermissionStatus(await Notifications.getPermissionsAsync()),
+    getPermission,
     requestPermission: async () => toPermissionStatus(await Notifications.requestPermissionsAsync()),
     listScheduledNotifications: async () =>
       (await Notifications.getAllScheduledNotificationsAsync()).map(toScheduledNotification),

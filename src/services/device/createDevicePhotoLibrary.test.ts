@@ -31,17 +31,20 @@ describe('createDevicePhotoLibrary', () => {
       jest
         .mocked(getAssetsAsync)
         .mockResolvedValueOnce({
-          assets: [{ id: 'a', creationTime: 2000 }],
+          assets: [{ id: 'a', uri: 'ph://a', creationTime: 2000 }],
           hasNextPage: true,
           endCursor: 'a',
         } as never)
         .mockResolvedValueOnce({
-          assets: [{ id: 'b', creationTime: 3000 }],
+          assets: [{ id: 'b', uri: 'ph://b', creationTime: 3000 }],
           hasNextPage: false,
           endCursor: 'b',
         } as never);
 
-      expect(await photoLibrary.listScreenshots(1000)).toHaveLength(2);
+      expect(await photoLibrary.listScreenshots(1000)).toMatchObject([
+        { assetId: 'ph://a' },
+        { assetId: 'ph://b' },
+      ]);
       expect(getAssetsAsync).toHaveBeenLastCalledWith(
         expect.objectContaining({ mediaSubtypes: ['screenshot'], createdAfter: 1000, after: 'a' }),
       );
@@ -59,6 +62,7 @@ describe('createDevicePhotoLibrary', () => {
           buildAlbum('Screenshots', 'old', 999),
           buildAlbum('Screenshots', 'recording', 2000, 'video'),
           buildAlbum('Camera', 'photo'),
+          { getTitle: () => Promise.reject(new Error('Album has no name')) },
           buildAlbum('screenshot', 'second'),
         ] as never);
 

@@ -37,8 +37,9 @@ async function listIosScreenshots(sinceTimestamp: number): Promise<Screenshot[]>
       first: PAGE_SIZE,
       after: cursor,
     });
+    // `Asset` takes the ph:// URI; the legacy id lacks that prefix.
     screenshots.push(
-      ...page.assets.map(({ id, creationTime }) => ({ assetId: id, createdAt: creationTime })),
+      ...page.assets.map(({ uri, creationTime }) => ({ assetId: uri, createdAt: creationTime })),
     );
     cursor = page.hasNextPage ? page.endCursor : undefined;
   } while (cursor !== undefined);
@@ -49,7 +50,9 @@ async function listIosScreenshots(sinceTimestamp: number): Promise<Screenshot[]>
 async function listAndroidScreenshots(sinceTimestamp: number): Promise<Screenshot[]> {
   const screenshots: Screenshot[] = [];
   for (const album of await Album.getAll()) {
-    if (!SCREENSHOT_ALBUM_TITLE.test(await album.getTitle())) continue;
+    // getTitle rejects for an album without a name, such as the root of the storage.
+    const title = await album.getTitle().catch(() => '');
+    if (!SCREENSHOT_ALBUM_TITLE.test(title)) continue;
     const assets = await new Query()
       .album(album)
       .eq(AssetField.MEDIA_TYPE, MediaType.IMAGE)

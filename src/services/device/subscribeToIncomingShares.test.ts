@@ -64,6 +64,14 @@ describe('subscribeToIncomingShares', () => {
     expect(listener).toHaveBeenCalledWith(expectedShare);
   });
 
+  if (Platform.OS === 'android') {
+    it('encodes the name of a shared file', () => {
+      emitShare({ files: [{ contentUri: 'content://a', filePath: '/100% #1.jpg', mimeType: 'image/jpeg' }] });
+
+      expect(listener).toHaveBeenCalledWith({ imageUris: ['file:///100%25%20%231.jpg'] });
+    });
+  }
+
   it('clears a reported share, so that it does not repeat', () => {
     emitShare({ text: 'دعوة' });
 

@@ -11,11 +11,17 @@ function requestIosShare(url: string | null): void {
   if (url !== null && isShareExtensionUrl(url)) ShareIntentModule?.getShareIntent(url);
 }
 
+/** On Android the library prefixes the file's path with file:// without encoding it. */
+function toEncodedUri(path: string): string {
+  const isUnencoded = Platform.OS === 'android' && path.startsWith('file://');
+  return isUnencoded ? encodeURI(path).replace(/[#?]/g, encodeURIComponent) : path;
+}
+
 export function subscribeToIncomingShares(listener: (share: IncomingShare) => void): () => void {
   const shareSubscription = ShareIntentModule?.addListener('onChange', ({ value }) => {
     const { text, files } = parseShareIntent(value, {});
     void ShareIntentModule?.clearShareIntent(getShareExtensionKey());
-    if (files?.length) listener({ imageUris: files.map((file) => file.path) });
+    if (files?.length) listener({ imageUris: files.map((file) => toEncodedUri(file.path)) });
     else if (text) listener({ text });
   });
   const urlSubscription = addEventListener('url', ({ url }) => requestIosShare(url));

@@ -24,7 +24,9 @@ export async function scanScreenshots(context: AppContext): Promise<void> {
   const { services, autoCaptureStore, captureStatusStore, captureRepository } = context;
   const photoPermission = await services.photoLibrary.getPermission();
   captureStatusStore.setState({ photoPermission });
-  if (photoPermission !== 'granted' || !autoCaptureStore.getState().isEnabled) return;
+  if (!autoCaptureStore.getState().isEnabled) return;
+  // Otherwise a later grant would scan the screenshots that were taken while access was revoked.
+  if (photoPermission !== 'granted') return disableAutoCapture(context);
 
   const scanStartedAt = Date.now();
   const screenshots = await services.photoLibrary.listScreenshots(

@@ -1,4 +1,4 @@
-import { type CaptureJob, DISMISSAL } from '@/lib/capture/CaptureJob';
+import { DISMISSAL } from '@/lib/capture/CaptureJob';
 import type { EventDetails } from '@/lib/event/Event';
 
 import type { AppContext } from '../AppContext';
@@ -8,11 +8,11 @@ import { reloadCaptureJobs, updateCaptureJob } from './captureJobCache';
 
 export async function saveDraft(
   context: AppContext,
-  { draft, details }: { draft: CaptureJob; details: EventDetails },
+  { id, details }: { id: string; details: EventDetails },
 ): Promise<void> {
-  const event = await context.captureRepository.saveDraft(draft, details, new Date());
+  const event = await context.captureRepository.saveDraft(id, details, new Date());
   await reloadCaptureJobs(context);
-  await publishEventChange(context, event.id, event);
+  await publishEventChange(context, id, event);
 }
 
 export async function discardDraft(context: AppContext, id: string): Promise<void> {

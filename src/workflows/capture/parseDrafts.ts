@@ -45,6 +45,7 @@ export async function parseDraft(context: AppContext, draft: CaptureJob): Promis
 
 /** `new` selects the drafts without a failed attempt; `failed` selects those that still have retries left. */
 export async function parseDrafts(context: AppContext, selection: 'new' | 'failed'): Promise<void> {
+  if (!(await context.services.network.isOnline())) return;
   const jobs = await context.captureRepository.listVisibleJobs();
   const drafts = jobs.filter(
     ({ state, parseFailureCount }) =>

@@ -25,10 +25,7 @@ async function notifyOfScreenshotDrafts({
   }
 }
 
-/**
- * Takes every stored job as far as it can go. Each step stores its result first, so this also resumes whatever a
- * kill interrupted.
- */
+/** Runs the remaining steps of every stored job. Each step stores its result, so this also resumes after a kill. */
 export async function processCaptureJobs(context: AppContext): Promise<void> {
   const parseRequests: Promise<void>[] = [];
   // A slow server must not delay the next image, so the requests are awaited only at the end.
@@ -38,10 +35,12 @@ export async function processCaptureJobs(context: AppContext): Promise<void> {
   startParsing();
   await copyPendingImages(context);
   await context.recognitionMutex.runExclusive(async () => {
+    const attemptedIds: string[] = [];
     for (;;) {
       await notifyOfScreenshotDrafts(context);
-      const job = await context.captureRepository.findNextDetectedJob();
+      const job = await context.captureRepository.findNextDetectedJob(attemptedIds);
       if (!job) return;
+      attemptedIds.push(job.id);
       await recognizeJob(context, job);
       startParsing();
     }

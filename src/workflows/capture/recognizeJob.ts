@@ -1,11 +1,15 @@
 import { type CaptureJob, DISMISSAL } from '@/lib/capture/CaptureJob';
 import { resolveCapturedText, resolveCaptureError } from '@/lib/capture/resolveCapturedText';
+import { MILLISECONDS_PER_DAY } from '@/lib/date/localDate';
 
 import type { AppContext } from '../AppContext';
 import { updateCaptureJob } from './captureJobCache';
 
-/** An image that crashes the recogniser would otherwise crash every launch. */
+/** Counts attempts that never returned. An image that crashes the recogniser would otherwise crash every launch. */
 const MAX_RECOGNITION_ATTEMPT_COUNT = 3;
+
+/** How long a screenshot that fails to load, for example while it is only in iCloud, is tried again. */
+const MAX_RETRY_AGE_MS = 30 * MILLISECONDS_PER_DAY;
 
 async function getImageUri(
   { services }: AppContext,
@@ -25,23 +29,28 @@ async function readImage(context: AppContext, job: CaptureJob): Promise<Partial<
 
   const changes = resolveCapturedText(job, result.text, await captureRepository.listVisibleJobs());
   if (job.source !== 'screenshot' || changes.state === 'dismissed') return changes;
-  // A screenshot is copied only once it is known to be an invitation.
-  return { ...changes, imageId: await services.imageStore.saveImage(imageUri, job.id) };
+
+  // A screenshot is copied only once it is known to be an invitation. Its draft is kept even without the copy.
+  const imageId = await services.imageStore.saveImage(imageUri, job.id).catch(services.logError);
+  return { ...changes, imageId: imageId ?? null };
 }
 
-async function attemptRecognition(context: AppContext, job: CaptureJob): Promise<Partial<CaptureJob> | void> {
-  if (job.source === 'screenshot' && !context.autoCaptureStore.getState().isEnabled) return DISMISSAL;
-  if (job.recognitionAttemptCount >= MAX_RECOGNITION_ATTEMPT_COUNT)
-    return resolveCaptureError(job, 'unreadable');
+async function attemptRecognition(context: AppContext, job: CaptureJob): Promise<Partial<CaptureJob>> {
+  const { source, recognitionAttemptCount, createdAt } = job;
+  if (source === 'screenshot' && !context.autoCaptureStore.getState().isEnabled) return DISMISSAL;
+  if (recognitionAttemptCount >= MAX_RECOGNITION_ATTEMPT_COUNT) return resolveCaptureError(job, 'unreadable');
 
-  await context.captureRepository.updateJob(job.id, {
-    recognitionAttemptCount: job.recognitionAttemptCount + 1,
-  });
-  return readImage(context, job).catch(context.services.logError);
+  await context.captureRepository.updateJob(job.id, { recognitionAttemptCount: recognitionAttemptCount + 1 });
+  try {
+    return await readImage(context, job);
+  } catch (error) {
+    context.services.logError(error);
+    const canRetryLater = source === 'screenshot' && Date.now() - createdAt < MAX_RETRY_AGE_MS;
+    return canRetryLater ? { recognitionAttemptCount } : resolveCaptureError(job, 'unreadable');
+  }
 }
 
-/** Makes one attempt to read the image of a `detected` job. After an unexpected error the job stays `detected`. */
+/** Makes one attempt to read the image of a `detected` job. A screenshot that failed to load stays `detected`. */
 export async function recognizeJob(context: AppContext, job: CaptureJob): Promise<void> {
-  const changes = await attemptRecognition(context, job);
-  if (changes) await updateCaptureJob(context, job.id, changes);
+  await updateCaptureJob(context, job.id, await attemptRecognition(context, job));
 }

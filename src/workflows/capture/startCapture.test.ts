@@ -1,7 +1,7 @@
+import { freezeSyncTimers } from '@test/createTestPhones';
 import { createTestContext, type TestContext } from '@test/createTestServices';
 import { BANK_MESSAGE_TEXT, INVITATION_TEXT, SERVER_ERROR } from '@test/factories/apiFixtures';
 import { buildEvent } from '@test/factories/buildEvent';
-import { TEST_NOW } from '@test/testTime';
 
 import { isDraft } from '@/lib/capture/CaptureJob';
 import { findDraft } from '@/lib/capture/draftQueries';
@@ -27,7 +27,7 @@ async function captureShare(share: IncomingShare) {
 
 beforeEach(async () => {
   context = await createTestContext();
-  jest.useFakeTimers({ now: TEST_NOW });
+  freezeSyncTimers();
 });
 
 describe('startCapture', () => {
@@ -100,13 +100,20 @@ describe('closing a draft', () => {
 
   it('keeps the image of a saved draft until its event is deleted', async () => {
     const id = await captureShare(createImages(INVITATION_TEXT));
-    await saveDraft(context, { draft: (await listDrafts())[0], details: buildEvent() });
+    await saveDraft(context, { id, details: buildEvent() });
     await refreshApp(context);
     expect(context.services.imageStore.images.size).toBe(1);
 
     await deleteEvent(context, id);
 
     expect(context.services.imageStore.images.size).toBe(0);
+  });
+
+  it('refuses to save a draft a second time', async () => {
+    const id = await captureShare({ text: INVITATION_TEXT });
+    await saveDraft(context, { id, details: buildEvent() });
+
+    await expect(saveDraft(context, { id, details: buildEvent() })).rejects.toThrow('No open draft');
   });
 
   it('ignores a parse result that arrives afterwards', async () => {

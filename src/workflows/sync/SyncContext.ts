@@ -16,6 +16,8 @@ export type KnownSnapshot = SnapshotFile &
 interface SyncActivity {
   status: SyncStatus;
   finishedAt: number;
+  /** True after the cloud has refused a write that it first accepted. The next sync then writes again. */
+  isWriteRefused?: boolean;
   debounceTimer?: ReturnType<typeof setTimeout>;
 }
 

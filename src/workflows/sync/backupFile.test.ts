@@ -7,6 +7,7 @@ import { EMPTY_SYNC_STATE } from '@/lib/sync/SyncState';
 import { deleteAllData } from '../deleteAllData';
 import { createManualEvent, deleteEvent, updateEvent } from '../events/eventMutations';
 import { exportBackup, importBackup, previewBackup } from './backupFile';
+import { readLocalState } from './localSyncState';
 import { syncSnapshots } from './syncSnapshots';
 
 let phone: TestContext;
@@ -40,6 +41,20 @@ describe('importing a backup', () => {
     await importExportedFile();
 
     expect(await listSubjectNames(phone)).toEqual(['فهد']);
+  });
+
+  it('outlasts an earlier reset that reaches a reinstalled app only afterwards', async () => {
+    const backup = await readLocalState(phone);
+    await deleteAllData(phone);
+    await syncSnapshots(phone);
+    jest.setSystemTime(Date.now() + 1000);
+    const [reinstalledPhone] = await createTestPhones(1);
+    await importBackup(reinstalledPhone, backup);
+
+    reinstalledPhone.services.cloudStorage.files = phone.services.cloudStorage.files;
+    await syncSnapshots(reinstalledPhone);
+
+    expect(await listSubjectNames(reinstalledPhone)).toEqual(['فهد']);
   });
 
   it('adds nothing the second time', async () => {

@@ -31,12 +31,12 @@ export async function previewBackup(context: AppContext): Promise<BackupPreview 
   return {
     error: null,
     backup: snapshot.state,
-    plan: planImport(await readLocalState(context), snapshot.state),
+    plan: planImport(await readLocalState(context), snapshot.state, new Date()),
   };
 }
 
 export async function importBackup(context: AppContext, backup: SyncState): Promise<void> {
-  const { changes } = planImport(await readLocalState(context), backup);
+  const { changes } = planImport(await readLocalState(context), backup, new Date());
   await mergeIntoLocalState(context, [changes]);
   scheduleSync(context);
 }

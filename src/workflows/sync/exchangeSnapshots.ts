@@ -56,14 +56,15 @@ async function claimSnapshotName(
 }
 
 async function pushSnapshot(
-  { services, knownSnapshots }: AppContext,
+  { services, knownSnapshots, syncStore }: AppContext,
   name: string,
   stateJson: string,
 ): Promise<void> {
   const ownSnapshot = knownSnapshots.get(name);
   const cloudStateJson =
     ownSnapshot?.error === null ? ownSnapshot.stateJson : serializeSyncState(EMPTY_SYNC_STATE);
-  if (stateJson === cloudStateJson) return;
+  if (stateJson === cloudStateJson && !syncStore.getState().isWriteRefused) return;
+  syncStore.setState({ isWriteRefused: false });
 
   const writtenAt = Date.now();
   const file = { name, content: await encodeSnapshot(stateJson, writtenAt) };
@@ -96,7 +97,8 @@ export async function exchangeSnapshots(context: AppContext): Promise<void> {
   try {
     await pushSnapshot(context, ownName, stateJson);
   } catch (error) {
-    // Superseded snapshots normally stay until the write has succeeded. If they fill the quota, all but one go first.
+    // Superseded snapshots normally stay until the write has succeeded. If they fill the quota they are deleted
+    // first, except that the cloud's last snapshot stays unless the user has deleted all data.
     if (!(error instanceof CloudQuotaError) || supersededSnapshots.length === 0) throw error;
     const hasOtherSnapshot = snapshots.length > supersededSnapshots.length;
     await deleteSnapshots(

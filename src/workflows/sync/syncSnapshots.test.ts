@@ -157,6 +157,16 @@ describe('failures', () => {
     expect([getStatus(second), getCloudFiles().size]).toEqual(['quotaExceeded', 1]);
   });
 
+  it('writes again after the cloud refuses a write that it had accepted', async () => {
+    subscribeToCloudChanges(first);
+    first.services.cloudStorage.quota = 0;
+    first.services.cloudStorage.emitChange('quotaExceeded');
+
+    await syncSnapshots(first);
+
+    expect(getStatus(first)).toBe('quotaExceeded');
+  });
+
   it('makes room by deleting an expired snapshot', async () => {
     const [content] = getCloudFiles().values();
     getCloudFiles().set('old-phone.zip', content);

@@ -37,7 +37,8 @@ export function scheduleSync(context: AppContext): void {
 /** Returns the function that unsubscribes, if this cloud reports changes. */
 export function subscribeToCloudChanges(context: AppContext): (() => void) | undefined {
   return context.services.cloudStorage.subscribeToChanges?.((change) => {
-    if (change === 'quotaExceeded') context.syncStore.setState({ status: 'quotaExceeded' });
+    if (change === 'quotaExceeded')
+      context.syncStore.setState({ status: 'quotaExceeded', isWriteRefused: true });
     else void syncSnapshots(context);
   });
 }

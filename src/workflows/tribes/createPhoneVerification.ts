@@ -1,11 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { ApiFailure } from '@/services/api/sendApiRequest';
+import type { ApiFailure } from '@/lib/api/ApiResult';
+import { MAX_CODE_ATTEMPT_COUNT } from '@/lib/api/constants';
 
 import type { AppContext } from '../AppContext';
 import { verifyPhone } from './submissions';
-
-const MAX_CODE_ATTEMPT_COUNT = 3;
 
 export interface PhoneVerificationState {
   step: 'form' | 'code' | 'done';
@@ -45,7 +44,7 @@ async function requestCode({ api }: AppContext, phoneE164: string): Promise<Stat
       resendAt: getTimestampAfter(result.data.resendAfterSeconds),
     };
 
-  // A code that was sent less than a minute ago is still valid.
+  // A code was sent less than a minute ago: the user can enter it, or wait for the countdown.
   const { code, retryAfterSeconds = 0 } = result.failure.error ?? {};
   return code === 'resend_too_soon'
     ? { ...codeStep, resendAt: getTimestampAfter(retryAfterSeconds) }
@@ -105,10 +104,10 @@ export function createPhoneVerification(context: AppContext): PhoneVerification 
         if (result.ok) return runAction(pendingAction, result.data.submitToken);
 
         const { error } = result.failure;
-        const isCodeSpent = error?.code === 'code_attempts_exhausted' || error?.code === 'code_expired';
+        const isCodeInvalidated = error?.code === 'code_attempts_exhausted' || error?.code === 'code_expired';
         return {
           failure: result.failure,
-          attemptsLeft: isCodeSpent ? 0 : (error?.attemptsLeft ?? attemptsLeft),
+          attemptsLeft: isCodeInvalidated ? 0 : (error?.attemptsLeft ?? attemptsLeft),
         };
       }),
   };

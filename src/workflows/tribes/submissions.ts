@@ -1,6 +1,6 @@
+import type { ApiFailure, ApiResult } from '@/lib/api/ApiResult';
 import type { Submission, VerificationTokens, VerifyCodeRequest } from '@/lib/api/schemas';
 import type { EntrySubmission } from '@/services/api/ApiClient';
-import type { ApiFailure, ApiResult } from '@/services/api/sendApiRequest';
 
 import type { AppContext } from '../AppContext';
 import { readStatusTokens, storeStatusToken } from './statusTokens';
@@ -49,10 +49,14 @@ export async function submitEntry(
   return null;
 }
 
-/** Updates the local mirror for every verified number. Returns the first failure, or null. */
-export async function refreshSubmissions(context: AppContext): Promise<ApiFailure | null> {
+/** Updates the local mirror for `onlyPhone`, or for every verified number. Returns the first failure, or null. */
+export async function refreshSubmissions(
+  context: AppContext,
+  onlyPhone?: string,
+): Promise<ApiFailure | null> {
   let failure: ApiFailure | null = null;
   for (const [phoneE164, statusToken] of await readStatusTokens(context)) {
+    if (onlyPhone !== undefined && phoneE164 !== onlyPhone) continue;
     const result = await context.api.listSubmissions(statusToken);
     if (result.ok) await mirrorSubmissions(context, phoneE164, result.data);
     else failure ??= result.failure;

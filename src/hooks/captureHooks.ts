@@ -5,8 +5,8 @@ import type { CaptureError, CaptureJob } from '@/lib/capture/CaptureJob';
 import type { PermissionStatus } from '@/services/PermissionStatus';
 import { CAPTURE_JOBS_QUERY_KEY } from '@/workflows/capture/captureJobCache';
 
+import { useIsOnline } from './networkHooks';
 import { useAppContext } from './useAppContext';
-import { useIsOnline } from './useNetworkStatus';
 
 const NO_JOBS: CaptureJob[] = [];
 

@@ -2,14 +2,12 @@ import { router } from 'expo-router';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Image from 'lucide-react-native/icons/image';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
-import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 
-import { useAppContext } from '@/hooks/useAppContext';
+import { useCaptureLauncher } from '@/hooks/useCaptureLauncher';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import type { IncomingShare } from '@/services/SharingService';
-import { capturePickedImages, startCapture } from '@/workflows/capture/startCapture';
+import { AddSheetContext } from '@/hooks/useOpenAddSheet';
 
-import { AddEventContext } from '../event/useAddEvent';
 import { Banner } from '../ui/Banner';
 import { ListRow } from '../ui/ListRow';
 import { Panel } from '../ui/Panel';
@@ -21,35 +19,21 @@ const ADD_METHODS = [
   { name: 'manual', icon: PencilLine },
 ] as const;
 
-/** Hosts the entrances to a new event: the add sheet, and shares from other apps. */
-export function AddEventProvider({ children }: { children: ReactNode }): ReactNode {
+/** Renders the add sheet, which also reports a share or a pick that could not be stored. */
+export function AddSheetProvider({ children }: { children: ReactNode }): ReactNode {
   const { t } = useLocalizer();
-  const context = useAppContext();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [hasCaptureError, setHasCaptureError] = useState(false);
   // The chosen action runs after the sheet has left the screen.
   const pendingActionRef = useRef<(() => void) | null>(null);
 
-  const openReview = (capture: Promise<string | null>): void => {
-    capture
-      .then((draftId) => draftId !== null && router.push(`/review/${draftId}`))
-      .catch((error) => {
-        context.services.logError(error);
-        setHasCaptureError(true);
-        setIsSheetOpen(true);
-      });
-  };
-
-  const handleShare = useEffectEvent((share: IncomingShare) =>
-    openReview(startCapture(context, { ...share, source: 'share' })),
-  );
-  useEffect(
-    () => context.services.sharing.subscribeToIncomingShares((share) => handleShare(share)),
-    [context],
-  );
+  const capturePhotos = useCaptureLauncher(() => {
+    setHasCaptureError(true);
+    setIsSheetOpen(true);
+  });
 
   const actions = {
-    photo: () => openReview(capturePickedImages(context)),
+    photo: capturePhotos,
     paste: () => router.navigate('/paste'),
     manual: () => router.navigate('/event/new'),
   };
@@ -66,7 +50,7 @@ export function AddEventProvider({ children }: { children: ReactNode }): ReactNo
   };
 
   return (
-    <AddEventContext value={() => setIsSheetOpen(true)}>
+    <AddSheetContext value={() => setIsSheetOpen(true)}>
       {children}
       <Sheet
         title={t('event.add')}
@@ -87,6 +71,6 @@ export function AddEventProvider({ children }: { children: ReactNode }): ReactNo
           ))}
         </Panel>
       </Sheet>
-    </AddEventContext>
+    </AddSheetContext>
   );
 }
