@@ -18,6 +18,10 @@ export function isConfident({ confidence }: OcrWord): boolean {
   return confidence > HIGH_CONFIDENCE;
 }
 
+export function getMeanConfidence(line: OcrLine): number {
+  return line.reduce((mean, { confidence }) => mean + confidence / line.length, 0);
+}
+
 export function hasDigit({ text }: OcrWord): boolean {
   return /\p{Nd}/u.test(text);
 }

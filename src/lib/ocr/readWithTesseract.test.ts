@@ -71,3 +71,9 @@ it('uses the fallback variables for both models when they find more words', asyn
 
   expect(await readWithTesseract(runTesseract)).toBe('الساعة ٩');
 });
+
+it('returns an empty text for hundreds of uncertain words', async () => {
+  const lines = Array.from({ length: 200 }, (_, index) => [buildWord('EE', [0, 400], 20, 50 * index)]);
+
+  expect(await readWithTesseract(createFakeTesseract(['Arabic', PAGE_VARIABLES, lines]))).toBe('');
+});

@@ -3,7 +3,7 @@ import { alignLines, type Row } from './alignLines';
 import { padBox } from './Box';
 import { decodeDigitsLine } from './decodeDigitsLine';
 import { mergeLine } from './mergeLine';
-import { hasDigit } from './OcrWord';
+import { getMeanConfidence, hasDigit } from './OcrWord';
 import { readWords } from './readWords';
 import { rereadHeadings } from './rereadHeadings';
 import { selectReading } from './selectReading';
@@ -12,6 +12,8 @@ import type { RunTesseract } from './TesseractRequest';
 
 /** The digits model's errors depend on the scale of a line, so each line with a number is read at several. */
 const LINE_PADDING_RATIOS = [0.15, 0.35];
+/** Bounds the time that a table or an ornamented card takes. */
+const MAX_NUMERIC_ROW_COUNT = 6;
 
 function hasNumber({ words, labels }: Row): boolean {
   return words.some(hasDigit) || decodeDigitsLine(labels).numbers.length > 0;
@@ -19,11 +21,16 @@ function hasNumber({ words, labels }: Row): boolean {
 
 /** Returns the text of an image, with words from the script model and numbers from the digits model. */
 export async function readWithTesseract(runTesseract: RunTesseract): Promise<string> {
-  const { lines, variables } = await readWords(runTesseract);
-  const wordLines = await rereadHeadings(runTesseract, lines);
-  const rows = alignLines(wordLines, await readPage(runTesseract, 'digits', variables));
+  const page = await readWords(runTesseract);
+  if (!page) return '';
 
-  const numericRows = rows.filter(hasNumber);
+  const wordLines = await rereadHeadings(runTesseract, page.lines);
+  const rows = alignLines(wordLines, await readPage(runTesseract, 'digits', page.variables));
+
+  const numericRows = rows
+    .filter(hasNumber)
+    .sort((a, b) => getMeanConfidence(b.labels) - getMeanConfidence(a.labels))
+    .slice(0, MAX_NUMERIC_ROW_COUNT);
   const regions = numericRows.flatMap(({ box }) => LINE_PADDING_RATIOS.map((ratio) => padBox(box, ratio)));
   const alternatives = splitIntoChunks(
     await readLines(runTesseract, 'digits', regions),

@@ -5,21 +5,33 @@ import { FALLBACK_PAGE_VARIABLES, PAGE_VARIABLES, type TesseractVariables } from
 
 /** An invitation has more words than this, so fewer indicate that thresholding or layout failed. */
 const MIN_CONFIDENT_WORD_COUNT = 8;
+/** Tesseract finds hundreds of uncertain words in the texture of a photograph. */
+const MAX_UNCERTAIN_WORD_COUNT = 120;
 
-function countConfidentWords(lines: OcrLine[]): number {
-  return lines.flat().filter((word) => word.text.length > 1 && isConfident(word)).length;
+interface PageReading {
+  lines: OcrLine[];
+  /** The variables that produced `lines`. */
+  variables: TesseractVariables;
+  confidentWordCount: number;
 }
 
-/** Reads the page with the script model. Returns its lines and the variables that found them. */
-export async function readWords(
+async function readScriptPage(
   runTesseract: RunTesseract,
-): Promise<{ lines: OcrLine[]; variables: TesseractVariables }> {
-  const lines = await readPage(runTesseract, 'Arabic', PAGE_VARIABLES);
-  if (countConfidentWords(lines) < MIN_CONFIDENT_WORD_COUNT) {
-    const fallbackLines = await readPage(runTesseract, 'Arabic', FALLBACK_PAGE_VARIABLES);
-    if (countConfidentWords(fallbackLines) > countConfidentWords(lines)) {
-      return { lines: fallbackLines, variables: FALLBACK_PAGE_VARIABLES };
-    }
-  }
-  return { lines, variables: PAGE_VARIABLES };
+  variables: TesseractVariables,
+): Promise<PageReading> {
+  const lines = await readPage(runTesseract, 'Arabic', variables);
+  const confidentWords = lines.flat().filter((word) => word.text.length > 1 && isConfident(word));
+  return { lines, variables, confidentWordCount: confidentWords.length };
+}
+
+/** Reads the page with the script model. Returns null if the image shows texture instead of text. */
+export async function readWords(runTesseract: RunTesseract): Promise<PageReading | null> {
+  const primary = await readScriptPage(runTesseract, PAGE_VARIABLES);
+  if (primary.confidentWordCount >= MIN_CONFIDENT_WORD_COUNT) return primary;
+
+  const fallback = await readScriptPage(runTesseract, FALLBACK_PAGE_VARIABLES);
+  const best = fallback.confidentWordCount > primary.confidentWordCount ? fallback : primary;
+  const isTexture =
+    best.confidentWordCount < MIN_CONFIDENT_WORD_COUNT && best.lines.flat().length > MAX_UNCERTAIN_WORD_COUNT;
+  return isTexture ? null : best;
 }

@@ -16,6 +16,8 @@ export const PAGE_VARIABLES: TesseractVariables = {
   thresholding_kfactor: '0.25',
   // Keeps the dots above and below a line from forming lines of their own.
   textord_min_linesize: '2',
+  // The image is already dark on light, so reading uncertain lines again inverted only doubles their time.
+  tessedit_do_invert: '0',
 };
 
 /** Tesseract's defaults. The line size is global to the process, so it has to be reset explicitly. */
@@ -25,5 +27,5 @@ export const FALLBACK_PAGE_VARIABLES: TesseractVariables = {
   textord_min_linesize: '1.25',
 };
 
-/** One line, without layout analysis and without a second attempt on the inverted image. */
+/** One line, without layout analysis. */
 export const LINE_VARIABLES: TesseractVariables = { tessedit_pageseg_mode: '13', tessedit_do_invert: '0' };
