@@ -1,10 +1,10 @@
 import type { OcrLine } from './OcrWord';
 
-/** The script model inserts bidi marks and writes Persian and Urdu forms of Arabic letters. */
+/** The script model inserts bidi marks and writes Persian and Urdu letters that resemble Arabic ones. */
 function cleanText(text: string): string {
   return text
     .replace(/[\p{Cf}\s]/gu, '')
-    .replace(/[یے]/g, 'ي')
+    .replace(/[یےپ]/g, 'ي')
     .replace(/[کگڪ]/g, 'ك')
     .replace(/[ھہە]/g, 'ه');
 }

@@ -6,6 +6,7 @@ it.each([
   ['a spaced date', 'CACH / G / BF', ['٢٠٢٧ / ٦ / ١٥']],
   ['a spaced date whose periods were read as zeros', 'BEEJ ABBABG', ['١٤٤٩ . ١١ . ١٦']],
   ['a time with a gap in its minutes', 'I:B F', ['٨:١٥']],
+  ['a year with a gap', 'C ACI', ['٢٠٢٨']],
   ['adjacent numbers', 'CA BA CACH', ['٢٠', '١٠', '٢٠٢٧']],
   ['an hour with a suffix', 'xJ', ['٩']],
   ['a word with one letter read as a digit', '6Krh', []],

@@ -10,8 +10,9 @@ export interface DigitsReading {
   keywords: OcrWord[];
 }
 
-/** Digits with their separators. A wide ١ can split the minutes of a time, as in `8:1 5`. */
-const SEPARATED_DIGITS = '[0-9٠-٩]+(?::[٠-٩] [٠-٩](?![٠-٩])| ?[/:.-] ?[0-9٠-٩]+)*';
+/** Fixed-width digits leave a gap after ١ in the minutes or before ٠ in a year. */
+const SEPARATED_DIGITS =
+  '[0-9٠-٩]+(?::[٠-٩] [٠-٩](?![٠-٩])|(?<=٢) ٠[٢-٤][٠-٩](?![٠-٩])| ?[/:.-] ?[0-9٠-٩]+)*';
 const NUMBER = new RegExp(`${DOTTED_DATE}|${SEPARATED_DIGITS}`, 'g');
 /** One or two digits inside a word are misread letters. A single letter can be a suffix such as م. */
 const WORD_WITH_STRAY_DIGITS = /^(?=(?:.*\p{L}){2})\p{L}*\p{Nd}{1,2}\p{L}*$/u;

@@ -77,3 +77,11 @@ it('returns an empty text for hundreds of uncertain words', async () => {
 
   expect(await readWithTesseract(createFakeTesseract(['Arabic', PAGE_VARIABLES, lines]))).toBe('');
 });
+
+it('omits a line with only a stray symbol, but not a conjunction between two names', async () => {
+  const lines = ['|', 'خالد', '&', 'ريم'].map((text, index) => [buildWord(text, [0, 90], 90, 50 * index)]);
+
+  expect(await readWithTesseract(createFakeTesseract(['Arabic', PAGE_VARIABLES, lines]))).toBe(
+    'خالد\n&\nريم',
+  );
+});

@@ -14,6 +14,8 @@ import type { RunTesseract } from './TesseractRequest';
 const LINE_PADDING_RATIOS = [0.15, 0.35];
 /** Bounds the time that a table or an ornamented card takes. */
 const MAX_NUMERIC_ROW_COUNT = 6;
+/** Ornaments and stray dots are read as lines of isolated letters or symbols. */
+const MEANINGFUL_TEXT = /\p{L}{2}|\p{Nd}|^[و&]$/u;
 
 function hasNumber({ words, labels }: Row): boolean {
   return words.some(hasDigit) || decodeDigitsLine(labels).numbers.length > 0;
@@ -42,6 +44,6 @@ export async function readWithTesseract(runTesseract: RunTesseract): Promise<str
       const labelLines = [row.labels, ...(alternatives[numericRows.indexOf(row)] ?? [])];
       return mergeLine(row.words, selectReading(labelLines.map(decodeDigitsLine)));
     })
-    .filter((text) => text !== '')
+    .filter((text) => MEANINGFUL_TEXT.test(text))
     .join('\n');
 }

@@ -24,7 +24,7 @@ export function repairNumber(text: string): string {
 
   return (
     unifyDigitSet(text)
-      .replace(/(:\p{Nd}) (\p{Nd})/gu, '$1$2')
+      .replace(/(\p{Nd}) (\p{Nd})/gu, '$1$2')
       // The digit ٠ is only a dot, and is easily missed at the end of a time.
       .replace(/:[٠-٥]$/, '$&٠')
       // The suffix م, to the left of a year, resembles a two.
