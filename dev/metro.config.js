@@ -8,6 +8,7 @@ const { copyOcrAssets } = require('./preview/ocr/copyOcrAssets');
 copyOcrAssets();
 
 const config = getDefaultConfig(__dirname);
+config.transformer.getTransformOptions = require('../metro.config').transformer.getTransformOptions;
 config.watchFolders.push(...['src', 'test'].map((directory) => path.join(__dirname, '..', directory)));
 // expo-sqlite runs as WebAssembly in the browser.
 config.resolver.assetExts.push('wasm');

@@ -5,7 +5,7 @@ import { defineTask } from 'expo-task-manager';
 
 import type { Services } from '@/services/Services';
 import type { AppContext } from '@/workflows/AppContext';
-import { loadStoredState } from '@/workflows/loadStoredState';
+import { getStoredStateQuery, loadStoredState } from '@/workflows/loadStoredState';
 import { refreshApp } from '@/workflows/refreshApp';
 
 import { AppRoot } from './AppRoot';
@@ -29,6 +29,7 @@ async function runBackgroundTask(context: AppContext): Promise<BackgroundTaskRes
 /** Starts the app on a phone. Call it at module scope: a background wake loads the bundle but renders nothing. */
 export function startApp(services: Services): void {
   const context = createAppContext(services);
+  void context.queryClient.prefetchQuery(getStoredStateQuery(context));
 
   defineTask(BACKGROUND_TASK_NAME, () => runBackgroundTask(context));
   registerTaskAsync(BACKGROUND_TASK_NAME, { minimumInterval: BACKGROUND_INTERVAL_MINUTES }).catch(

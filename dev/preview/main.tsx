@@ -3,6 +3,8 @@ import './preview.css';
 
 import { registerRootComponent } from 'expo';
 
+import { getStoredStateQuery } from '@/workflows/loadStoredState';
+
 import { createPreview, type Preview } from './createPreview';
 import { PreviewRoot } from './PreviewRoot';
 
@@ -15,5 +17,6 @@ declare global {
 
 const preview = createPreview();
 window.preview = preview;
+void preview.context.queryClient.prefetchQuery(getStoredStateQuery(preview.context));
 
 registerRootComponent(() => <PreviewRoot preview={preview} />);

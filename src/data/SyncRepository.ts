@@ -9,6 +9,8 @@ import { selectEvents, selectResetAt, upsertEvents, upsertTombstones } from './e
 export interface SyncMetadata {
   /** The name of this installation's snapshot; null before its first write. */
   snapshotName: string | null;
+  /** Describes the phone's data and the cloud at the end of the last sync that left nothing to do. */
+  fingerprint: string | null;
   resetAt: number;
   /** True from "delete all data" on this phone until the other snapshots have been deleted from the cloud. */
   isPurgePending: boolean;
@@ -17,6 +19,9 @@ export interface SyncMetadata {
 export interface SyncRepository {
   readMetadata(): Promise<SyncMetadata>;
   setSnapshotName(name: string): Promise<void>;
+  setFingerprint(fingerprint: string): Promise<void>;
+  /** Returns a text that changes with every addition, edit, deletion and reset. */
+  readRecordsVersion(): Promise<string>;
   /** Does nothing if another reset has happened since `resetAt`. */
   completePurge(resetAt: number): Promise<void>;
   readRecords(): Promise<EventRecords>;
@@ -25,6 +30,11 @@ export interface SyncRepository {
   /** Deletes all content and records a reset at `minResetAt` or at the newest record, whichever is later. */
   resetDatabase(minResetAt: number): Promise<void>;
 }
+
+/** Every change raises a timestamp or adds one, so it also changes one of these sums. */
+const SELECT_RECORDS_VERSION = `
+  SELECT json_array(resetAt, (SELECT sum(updatedAt) FROM events), (SELECT sum(deletedAt) FROM tombstones)) AS version
+  FROM syncMetadata`;
 
 const RECORD_RESET = `
   UPDATE syncMetadata SET isPurgePending = TRUE, resetAt = max(
@@ -62,6 +72,10 @@ export function createSyncRepository(database: Database): SyncRepository {
       return { ...row, isPurgePending: Boolean(row.isPurgePending) };
     },
     setSnapshotName: (name) => database.runStatement('UPDATE syncMetadata SET snapshotName = ?', [name]),
+    setFingerprint: (fingerprint) =>
+      database.runStatement('UPDATE syncMetadata SET fingerprint = ?', [fingerprint]),
+    readRecordsVersion: async () =>
+      (await database.selectRows<{ version: string }>(SELECT_RECORDS_VERSION))[0].version,
     completePurge: (resetAt) =>
       database.runStatement('UPDATE syncMetadata SET isPurgePending = FALSE WHERE resetAt = ?', [resetAt]),
     readRecords: () => database.runQuery(selectRecords),

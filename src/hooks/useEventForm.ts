@@ -6,7 +6,6 @@ import {
   useForm,
   useFormContext,
   type UseFormReturn,
-  useFormState,
   useWatch,
 } from 'react-hook-form';
 
@@ -73,8 +72,7 @@ interface EventFormField<Name extends keyof EventFormValues> {
 
 /** Connects a component inside `EventForm` to one value. */
 export function useEventFormField<Name extends keyof EventFormValues>(name: Name): EventFormField<Name> {
-  const { trigger } = useFormContext<EventFormValues>();
-  const { isSubmitted } = useFormState<EventFormValues>({ name });
+  const { getFieldState, trigger } = useFormContext<EventFormValues>();
   const { field, fieldState } = useController<EventFormValues, Name>({ name });
   const { value, onChange, onBlur: markTouched, ref } = field;
   const { t } = useLocalizer();
@@ -86,8 +84,8 @@ export function useEventFormField<Name extends keyof EventFormValues>(name: Name
   const setValue = (nextValue: EventFormValues[Name]): void => {
     onChange(nextValue);
     markTouched();
-    const dependentFields = DEPENDENT_FIELDS[name];
-    if (isSubmitted && dependentFields) void trigger(dependentFields);
+    const invalidDependents = DEPENDENT_FIELDS[name]?.filter((dependent) => getFieldState(dependent).invalid);
+    if (invalidDependents?.length) void trigger(invalidDependents);
   };
 
   const confirmValue = (): void => {

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useDeferredValue } from 'react';
 
 import { findConflictingEventIds } from '@/lib/event/conflicts';
 import type { Event } from '@/lib/event/Event';
@@ -14,8 +15,13 @@ export function useEvents(): Event[] {
   return data ?? NO_EVENTS;
 }
 
+/** For a screen that lies under the form: after a save it updates once the visible screen has. */
+export function useDeferredEvents(): Event[] {
+  return useDeferredValue(useEvents());
+}
+
 export function useConflictingEventIds(): ReadonlySet<string> {
-  const events = useEvents();
+  const events = useDeferredEvents();
   return findConflictingEventIds(events);
 }
 

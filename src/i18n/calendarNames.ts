@@ -1,10 +1,12 @@
 import type { CalendarSystem } from '@/lib/date/calendarSystem';
+import type { DayPeriod } from '@/lib/date/localTime';
 import type { Locale } from '@/lib/settings/Preferences';
 
 interface CalendarNames {
   /** Sunday first. */
   weekdays: string[];
   shortWeekdays: string[];
+  periods: Record<DayPeriod, string>;
   months: Record<CalendarSystem, string[]>;
 }
 
@@ -12,6 +14,7 @@ interface CalendarNames {
 // prettier-ignore
 export const CALENDAR_NAMES: Record<Locale, CalendarNames> = {
   ar: {
+    periods: { am: 'ص', pm: 'م' },
     weekdays: ['الأحد', 'الاثنين', 'الثلاثاء', 'الأربعاء', 'الخميس', 'الجمعة', 'السبت'],
     shortWeekdays: ['أحد', 'اثنين', 'ثلاثاء', 'أربعاء', 'خميس', 'جمعة', 'سبت'],
     months: {
@@ -26,6 +29,7 @@ export const CALENDAR_NAMES: Record<Locale, CalendarNames> = {
     },
   },
   en: {
+    periods: { am: 'AM', pm: 'PM' },
     weekdays: ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'],
     shortWeekdays: ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'],
     months: {

@@ -2,9 +2,16 @@ import type { TFunction } from 'i18next';
 
 import { type CalendarMonth, getCalendarMonth, getMonthDateRange } from '@/lib/date/calendarMonth';
 import { type CalendarSystem, getOtherCalendarSystem, toDateParts } from '@/lib/date/calendarSystem';
-import { countDaysBetween, getWeekdayIndex, type LocalDate, toLocalDate } from '@/lib/date/localDate';
+import {
+  countDaysBetween,
+  getWeekdayIndex,
+  getYear,
+  type LocalDate,
+  toLocalDate,
+} from '@/lib/date/localDate';
 import { type LocalTime, toClockTime, toLocalTime } from '@/lib/date/localTime';
 import type { Locale } from '@/lib/settings/Preferences';
+import { formatDigits, type NumeralStyle } from '@/lib/text/digits';
 
 import { CALENDAR_NAMES } from './calendarNames';
 
@@ -40,36 +47,38 @@ export interface DateFormatter {
   formatRelativeDay(date: LocalDate, today: LocalDate, startTime?: LocalTime | null): string;
 }
 
-export function createDateFormatter(t: TFunction, locale: Locale): DateFormatter {
+/** Both languages order a date alike. Templates are used because a month grid formats dozens of dates at once. */
+export function createDateFormatter(t: TFunction, locale: Locale, numerals: NumeralStyle): DateFormatter {
   const names = CALENDAR_NAMES[locale];
-
-  const getDateValues = (date: LocalDate, system: CalendarSystem): Record<string, string | number> => {
-    const { year, month, day } = toDateParts(date, system);
-    return { year, day, month: names.months[system][month - 1], weekday: formatter.formatWeekday(date) };
-  };
+  const listSeparator = t('common.listSeparator');
 
   const formatter: DateFormatter = {
     formatWeekday: (date) => names.weekdays[getWeekdayIndex(date)],
     formatShortWeekday: (weekdayIndex) => names.shortWeekdays[weekdayIndex],
     formatMonthName: ({ system, month }) => names.months[system][month - 1],
-    formatMonth: (month) => t('date.month', { month: formatter.formatMonthName(month), year: month.year }),
-    formatDayAndMonth: (date, system) => t('date.dayAndMonth', getDateValues(date, system)),
-    formatDate: (date) => t('date.date', getDateValues(date, 'gregorian')),
-    formatFullDate: (date) => t('date.fullDate', getDateValues(date, 'gregorian')),
-    formatHijriDate: (date) => t('date.hijriDate', getDateValues(date, 'hijri')),
+    formatMonth: (month) => `${formatter.formatMonthName(month)} ${formatDigits(month.year, numerals)}`,
+    formatDate: (date) =>
+      `${formatter.formatWeekday(date)} ${formatter.formatDayAndMonth(date, 'gregorian')}`,
+    formatFullDate: (date) => `${formatter.formatDate(date)} ${formatDigits(getYear(date), numerals)}`,
     formatDualDate: (date) =>
-      t('date.dualDate', {
-        gregorian: formatter.formatDate(date),
-        hijri: formatter.formatDayAndMonth(date, 'hijri'),
+      formatter.formatDate(date) + listSeparator + formatter.formatDayAndMonth(date, 'hijri'),
+    formatHijriDate: (date) =>
+      t('date.hijriDate', {
+        dayAndMonth: formatter.formatDayAndMonth(date, 'hijri'),
+        year: toDateParts(date, 'hijri').year,
       }),
+
+    formatDayAndMonth(date, system) {
+      const { month, day } = toDateParts(date, system);
+      return `${formatDigits(day, numerals)} ${names.months[system][month - 1]}`;
+    },
 
     formatTime(time) {
       const { hour, minute, period } = toClockTime(time);
-      return t('date.time', {
-        hour,
-        minute: String(minute).padStart(2, '0'),
-        period: t(`date.period.${period}`),
-      });
+      return formatDigits(
+        `${hour}:${String(minute).padStart(2, '0')}\u00A0${names.periods[period]}`,
+        numerals,
+      );
     },
 
     formatSpannedMonths(month) {

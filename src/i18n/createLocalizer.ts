@@ -54,6 +54,6 @@ export function createLocalizer(preferences: Pick<Preferences, 'locale' | 'numer
     t,
     formatNumber,
     formatList: (items) => items.filter(Boolean).join(listSeparator),
-    ...createDateFormatter(t, locale),
+    ...createDateFormatter(t, locale, numerals),
   };
 }

@@ -21,3 +21,8 @@ export async function loadStoredState(context: AppContext): Promise<void> {
   const storeLoads = listPersistedStores(context).map((store) => store.loadState());
   await Promise.all([...storeLoads, loadEvents(context), reloadCaptureJobs(context)]);
 }
+
+/** Runs `loadStoredState` once. An entry point prefetches it, so that the database opens while React starts. */
+export function getStoredStateQuery(context: AppContext): { queryKey: string[]; queryFn(): Promise<null> } {
+  return { queryKey: ['storedState'], queryFn: () => loadStoredState(context).then(() => null) };
+}

@@ -7,7 +7,7 @@ import { useEventAnnotations } from '@/components/calendar/useEventAnnotations';
 import { Button } from '@/components/ui/Button';
 import { TabContent, TabHeader, TabScreen } from '@/components/ui/TabScreen';
 import { useToday } from '@/hooks/clockHooks';
-import { useEvents } from '@/hooks/useEvents';
+import { useDeferredEvents } from '@/hooks/useEvents';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { getCalendarMonth } from '@/lib/date/calendarMonth';
 import { type LocalDate, toYearMonth } from '@/lib/date/localDate';
@@ -16,7 +16,7 @@ import { getCalendarRange, selectDefaultDate } from '@/lib/event/calendarSelecti
 export default function CalendarScreen(): ReactNode {
   const { t } = useLocalizer();
   const today = useToday();
-  const events = useEvents();
+  const events = useDeferredEvents();
   // Null follows today, also across midnight.
   const [chosenDate, setChosenDate] = useState<LocalDate | null>(null);
   const selectedDate = chosenDate ?? today;

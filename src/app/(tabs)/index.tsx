@@ -11,14 +11,14 @@ import { SchedulingErrorBanner } from '@/components/reminder/notificationBanners
 import { IconButton } from '@/components/ui/IconButton';
 import { TabHeader, TabScreen, useTabBarClearance } from '@/components/ui/TabScreen';
 import { useToday } from '@/hooks/clockHooks';
-import { useConflictingEventIds, useEvents } from '@/hooks/useEvents';
+import { useConflictingEventIds, useDeferredEvents } from '@/hooks/useEvents';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { type EventFilter, partitionEvents } from '@/lib/event/partitionEvents';
 
 export default function HomeScreen(): ReactNode {
   const { t, formatDualDate } = useLocalizer();
   const today = useToday();
-  const events = useEvents();
+  const events = useDeferredEvents();
   const conflictingIds = useConflictingEventIds();
   const bottomPadding = useTabBarClearance();
   const [filter, setFilter] = useState<EventFilter>('upcoming');

@@ -1,6 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useToday } from '@/hooks/clockHooks';
 import { useLocalizer } from '@/hooks/useLocalizer';
@@ -13,6 +12,11 @@ import { SPACING } from '@/theme/tokens';
 import { SectionLabel } from '../ui/SectionLabel';
 import { EventRow } from './EventRow';
 
+/** The items that fit under the carousel; the rest render after the first frame. */
+const INITIAL_ITEM_COUNT = 6;
+/** In screen heights. */
+const RENDER_WINDOW_SIZE = 5;
+
 function MonthLabel({ date, isPast }: { date: LocalDate | null; isPast: boolean }): ReactNode {
   const { t, formatMonth } = useLocalizer();
   const month = date === null ? t('event.noDate') : formatMonth(getCalendarMonth(date, 'gregorian'));
@@ -23,27 +27,15 @@ function MonthLabel({ date, isPast }: { date: LocalDate | null; isPast: boolean 
   );
 }
 
-/** FlashList cannot stretch its empty state, so this part of the window stands for the free space. */
-const EMPTY_STATE_HEIGHT_RATIO = 0.58;
-
-const LIST_OPTIONS: Partial<FlashListProps<EventListItem>> = {
-  keyExtractor: (item) => item.key,
-  getItemType: (item) => item.type,
-  // The list would otherwise scroll to follow a row when the filter or the query changes.
-  maintainVisibleContentPosition: { disabled: true },
-  keyboardShouldPersistTaps: 'handled',
-  keyboardDismissMode: 'on-drag',
-};
-
 interface EventListProps {
   events: readonly Event[];
   conflictingIds: ReadonlySet<string>;
   header?: ReactNode;
-  emptyState: ReactNode;
+  emptyState: ReactElement;
   bottomPadding: number;
 }
 
-/** A virtualised list of events, grouped by month. */
+/** A virtualised list of events, grouped by month. FlashList would render every row while its screen is hidden. */
 export function EventList({
   events,
   conflictingIds,
@@ -52,40 +44,38 @@ export function EventList({
   bottomPadding,
 }: EventListProps): ReactNode {
   const today = useToday();
-  const windowHeight = useWindowDimensions().height;
   const items = buildEventListItems(events, today);
 
   const renderItem = ({ item }: { item: EventListItem }): ReactElement =>
     item.type === 'header' ? (
       <MonthLabel date={item.date} isPast={item.isPast} />
     ) : (
-      <View style={styles.section}>
-        <EventRow
-          event={item.event}
-          hasConflict={conflictingIds.has(item.event.id)}
-          isFirst={item.isFirst}
-          isLast={item.isLast}
-        />
-      </View>
+      <EventRow
+        event={item.event}
+        hasConflict={conflictingIds.has(item.event.id)}
+        isFirst={item.isFirst}
+        isLast={item.isLast}
+      />
     );
 
   return (
-    <FlashList
-      {...LIST_OPTIONS}
+    <FlatList
       data={items}
       renderItem={renderItem}
-      ListHeaderComponent={<View style={styles.section}>{header}</View>}
-      ListEmptyComponent={
-        <View style={[styles.section, { minHeight: windowHeight * EMPTY_STATE_HEIGHT_RATIO }]}>
-          {emptyState}
-        </View>
-      }
-      contentContainerStyle={{ paddingBottom: bottomPadding }}
+      initialNumToRender={INITIAL_ITEM_COUNT}
+      maxToRenderPerBatch={INITIAL_ITEM_COUNT}
+      windowSize={RENDER_WINDOW_SIZE}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListEmptyComponent={emptyState}
+      contentContainerStyle={[styles.content, { paddingBottom: bottomPadding }]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  section: { gap: SPACING.lg, paddingHorizontal: SPACING.lg },
-  monthLabel: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
+  content: { flexGrow: 1, paddingHorizontal: SPACING.lg },
+  header: { gap: SPACING.lg },
+  monthLabel: { paddingTop: SPACING.lg },
 });

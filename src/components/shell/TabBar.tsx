@@ -4,7 +4,7 @@ import Mails from 'lucide-react-native/icons/mails';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings-2';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 
 import { useLocalizer } from '@/hooks/useLocalizer';
@@ -29,6 +29,8 @@ const TABS = {
 type TabName = keyof typeof TABS;
 
 const BAR_PADDING = 4;
+/** Calendar is the usual second screen, so it renders in the background once Home has settled. */
+const CALENDAR_PRELOAD_DELAY_MS = 600;
 
 interface TabButtonProps {
   name: TabName;
@@ -57,6 +59,11 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const bottom = useTabBarOffset();
   const openAddSheet = useOpenAddSheet();
   const tabNames = state.routeNames as TabName[];
+
+  useEffect(() => {
+    const timer = setTimeout(() => navigation.preload('calendar'), CALENDAR_PRELOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [navigation]);
 
   const selectTab = (name: TabName): void => {
     playSelectionHaptic();

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
 
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { useTheme } from '@/hooks/useTheme';
+import { createThemedStyles } from '@/hooks/useTheme';
 import { type ColorName, MAX_FONT_SCALES, type TextVariant, TYPOGRAPHY } from '@/theme/tokens';
 
 interface AppTextProps extends TextProps {
@@ -28,7 +28,7 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactNode {
   const { direction } = useLocalizer();
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
 
   return (
     <Text
@@ -39,13 +39,17 @@ export function AppText({
         styles[variant],
         styles[direction],
         isCentered ? styles.centered : styles.start,
-        { color: colors[color] },
+        colorStyles[color],
         style,
         isCompact && styles.compact,
       ]}
     />
   );
 }
+
+const useColorStyles = createThemedStyles(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
 
 const styles = StyleSheet.create({
   ...TYPOGRAPHY,

@@ -34,8 +34,8 @@ export function fromClockTime({ hour, minute, period }: ClockTime): LocalTime {
 }
 
 /**
- * Returns the instant of a wall-clock time in the device's time zone. A `minuteOfDay` past midnight continues
- * on the next day, and one inside a daylight-saving gap moves forward by the length of the gap.
+ * Returns the instant of a wall-clock time in the device's time zone. A `minuteOfDay` outside the day falls
+ * on another day, and one inside a daylight-saving gap moves forward by the length of the gap.
  */
 export function toInstant(date: LocalDate, minuteOfDay: number): Date {
   const [year, month, day] = date.split('-').map(Number);

@@ -1,5 +1,5 @@
 import { addDays, type LocalDate } from '../date/localDate';
-import { toInstant, toMinuteOfDay } from '../date/localTime';
+import { MINUTES_PER_DAY, toInstant, toMinuteOfDay } from '../date/localTime';
 import { type EventSchedule, hasDate } from '../event/Event';
 import { getEventPhase } from '../event/eventTimeRange';
 import type { Reminder } from './Reminder';
@@ -11,7 +11,7 @@ export function getFireDate(reminder: Reminder, eventDate: LocalDate): LocalDate
 }
 
 export function getFireInstant(reminder: Reminder, eventDate: LocalDate): Date {
-  return toInstant(getFireDate(reminder, eventDate), toMinuteOfDay(reminder.time));
+  return toInstant(eventDate, reminder.dayOffset * MINUTES_PER_DAY + toMinuteOfDay(reminder.time));
 }
 
 export function getReminderStatus(reminder: Reminder, schedule: EventSchedule, now: Date): ReminderStatus {

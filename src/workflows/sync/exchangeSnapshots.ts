@@ -1,22 +1,20 @@
-import { MILLISECONDS_PER_DAY } from '@/lib/date/localDate';
-import { decodeSnapshot, encodeSnapshot } from '@/lib/sync/snapshotFile';
-import { EMPTY_SYNC_STATE, serializeSyncState, type SyncState } from '@/lib/sync/SyncState';
-import { CloudQuotaError } from '@/services/CloudStorage';
+import { decodeSnapshot, type SnapshotError } from '@/lib/sync/snapshotFile';
+import { serializeSyncState, type SyncState } from '@/lib/sync/SyncState';
+import type { SnapshotFile } from '@/services/CloudStorage';
 
 import type { AppContext } from '../AppContext';
-import { mergeIntoLocalState, readLocalState } from './localSyncState';
+import { buildSyncFingerprint } from './buildSyncFingerprint';
+import { mergeIntoLocalState, readLocalVersion } from './localSyncState';
+import { publishLocalState } from './publishLocalState';
 import type { KnownSnapshot } from './SyncContext';
 import { withCloudTimeout } from './withCloudTimeout';
 
-/** A snapshot this old probably belongs to a phone that is gone. If not, that phone writes it again. */
-const MAX_SNAPSHOT_AGE_MS = 30 * MILLISECONDS_PER_DAY;
-
 /** Merges every new or changed snapshot, and returns all that the cloud holds. */
-async function pullSnapshots(context: AppContext): Promise<KnownSnapshot[]> {
+async function pullSnapshots(context: AppContext, files: readonly SnapshotFile[]): Promise<KnownSnapshot[]> {
   const snapshots: KnownSnapshot[] = [];
   const newStates: SyncState[] = [];
 
-  for (const file of await withCloudTimeout(context.services.cloudStorage.listSnapshots())) {
+  for (const file of files) {
     const knownSnapshot = context.knownSnapshots.get(file.name);
     if (knownSnapshot?.content === file.content) {
       snapshots.push(knownSnapshot);
@@ -42,71 +40,22 @@ async function pullSnapshots(context: AppContext): Promise<KnownSnapshot[]> {
   return snapshots;
 }
 
-/** An unreadable file is never overwritten, so if this installation's own is one, it takes a new name. */
-async function claimSnapshotName(
-  context: AppContext,
-  storedName: string | null,
-  snapshots: readonly KnownSnapshot[],
-): Promise<string> {
-  if (storedName !== null && !snapshots.some(({ name, error }) => name === storedName && error !== null))
-    return storedName;
-  const name = `${context.services.createUuid()}.zip`;
-  await context.syncRepository.setSnapshotName(name);
-  return name;
-}
+/** Merges the cloud's snapshots and publishes the result. Returns the errors of the files that are unreadable. */
+export async function exchangeSnapshots(context: AppContext): Promise<SnapshotError[]> {
+  const { services, syncRepository, syncStore, knownSnapshots } = context;
+  const files = await withCloudTimeout(services.cloudStorage.listSnapshots());
+  const { fingerprint } = await syncRepository.readMetadata();
+  const isUnchanged = fingerprint === buildSyncFingerprint(await readLocalVersion(context), files);
+  if (isUnchanged && !syncStore.getState().isWriteRefused) return [];
 
-async function pushSnapshot(
-  { services, knownSnapshots, syncStore }: AppContext,
-  name: string,
-  stateJson: string,
-): Promise<void> {
-  const ownSnapshot = knownSnapshots.get(name);
-  const cloudStateJson =
-    ownSnapshot?.error === null ? ownSnapshot.stateJson : serializeSyncState(EMPTY_SYNC_STATE);
-  if (stateJson === cloudStateJson && !syncStore.getState().isWriteRefused) return;
-  syncStore.setState({ isWriteRefused: false });
+  const snapshots = await pullSnapshots(context, files);
+  // Read before the write, so that an edit made during the write leaves the fingerprint outdated.
+  const localVersion = await readLocalVersion(context);
+  await publishLocalState(context, snapshots);
 
-  const writtenAt = Date.now();
-  const file = { name, content: await encodeSnapshot(stateJson, writtenAt) };
-  await withCloudTimeout(services.cloudStorage.writeSnapshot(file));
-  knownSnapshots.set(name, { ...file, error: null, writtenAt, stateJson });
-}
-
-async function deleteSnapshots(
-  { services, knownSnapshots }: AppContext,
-  snapshots: readonly KnownSnapshot[],
-): Promise<void> {
-  for (const { name } of snapshots) {
-    if (knownSnapshots.delete(name)) await withCloudTimeout(services.cloudStorage.deleteSnapshot(name));
-  }
-}
-
-/** Merges the cloud's snapshots, writes this installation's if it differs, and deletes those it supersedes. */
-export async function exchangeSnapshots(context: AppContext): Promise<void> {
-  const snapshots = await pullSnapshots(context);
-  const { snapshotName, resetAt, isPurgePending } = await context.syncRepository.readMetadata();
-  const ownName = await claimSnapshotName(context, snapshotName, snapshots);
-  const stateJson = serializeSyncState(await readLocalState(context));
-
-  const isExpired = (snapshot: KnownSnapshot): boolean =>
-    snapshot.error === null && Date.now() - snapshot.writtenAt > MAX_SNAPSHOT_AGE_MS;
-  const supersededSnapshots = snapshots.filter(
-    (snapshot) => snapshot.name !== ownName && (isPurgePending || isExpired(snapshot)),
-  );
-
-  try {
-    await pushSnapshot(context, ownName, stateJson);
-  } catch (error) {
-    // Superseded snapshots normally stay until the write has succeeded. If they fill the quota they are deleted
-    // first, except that the cloud's last snapshot stays unless the user has deleted all data.
-    if (!(error instanceof CloudQuotaError) || supersededSnapshots.length === 0) throw error;
-    const hasOtherSnapshot = snapshots.length > supersededSnapshots.length;
-    await deleteSnapshots(
-      context,
-      isPurgePending || hasOtherSnapshot ? supersededSnapshots : supersededSnapshots.slice(1),
-    );
-    await pushSnapshot(context, ownName, stateJson);
-  }
-  await deleteSnapshots(context, supersededSnapshots);
-  if (isPurgePending) await context.syncRepository.completePurge(resetAt);
+  const remainingSnapshots = [...knownSnapshots.values()];
+  const errors = remainingSnapshots.map(({ error }) => error).filter((error) => error !== null);
+  if (errors.length === 0)
+    await syncRepository.setFingerprint(buildSyncFingerprint(localVersion, remainingSnapshots));
+  return errors;
 }

@@ -13,6 +13,10 @@ export async function readLocalState({ syncRepository, preferencesStore }: AppCo
   return { ...records, preferences: mergePreferences([preferencesStore.getState()], records.resetAt) };
 }
 
+export async function readLocalVersion({ syncRepository, preferencesStore }: AppContext): Promise<string> {
+  return (await syncRepository.readRecordsVersion()) + stringify(preferencesStore.getState().updatedAt);
+}
+
 async function mergeStoredPreferences(
   { syncRepository, preferencesStore }: AppContext,
   states: readonly SyncState[],

@@ -89,6 +89,28 @@ describe('writing', () => {
     expect(writeSnapshot).not.toHaveBeenCalled();
   });
 
+  it('reads no event at a launch after which nothing has changed', async () => {
+    const restartedPhone = await createTestContext(first.services);
+    const readRecords = jest.spyOn(restartedPhone.syncRepository, 'readRecords');
+
+    await syncSnapshots(restartedPhone);
+
+    expect(readRecords).not.toHaveBeenCalled();
+  });
+
+  it('writes an edit that was made during the previous write', async () => {
+    const { writeSnapshot } = first.services.cloudStorage;
+    jest.spyOn(first.services.cloudStorage, 'writeSnapshot').mockImplementationOnce(async (file) => {
+      await updateEvent(first, { id: eventId, subjectName: 'سعد' });
+      await writeSnapshot(file);
+    });
+    await updateEvent(first, { id: eventId, notes: 'هدية' });
+
+    for (const phone of [first, first, second]) await syncSnapshots(phone);
+
+    expect(await listSubjectNames(second)).toEqual(['سعد']);
+  });
+
   it('writes once, shortly after a burst of changes', async () => {
     const writeSnapshot = jest.spyOn(first.services.cloudStorage, 'writeSnapshot');
     await updateEvent(first, { id: eventId, notes: 'هدية' });

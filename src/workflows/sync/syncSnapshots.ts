@@ -10,15 +10,13 @@ const SYNC_DELAY_MS = 1500;
 async function runSync(context: AppContext): Promise<SyncStatus> {
   try {
     if (!(await context.services.cloudStorage.isAvailable())) return 'unavailable';
-    await exchangeSnapshots(context);
+    const errors = await exchangeSnapshots(context);
+    if (errors.includes('newerFormat')) return 'updateRequired';
+    return errors.length > 0 ? 'corruptSnapshot' : 'upToDate';
   } catch (error) {
     context.services.logError(error);
     return error instanceof CloudQuotaError ? 'quotaExceeded' : 'failed';
   }
-
-  const errors = [...context.knownSnapshots.values()].map((snapshot) => snapshot.error);
-  if (errors.includes('newerFormat')) return 'updateRequired';
-  return errors.some((error) => error !== null) ? 'corruptSnapshot' : 'upToDate';
 }
 
 /** Calls run one at a time and never reject: the result is recorded in `syncStore`, which Settings shows. */
