@@ -1,7 +1,8 @@
 import { existsSync } from 'node:fs';
-import path from 'node:path';
 
-const ENV_FILE_PATH = path.join(__dirname, '../../.env');
+import { resolveServerPath } from './resolveServerPath';
+
+const ENV_FILE_PATH = resolveServerPath('../.env');
 
 /** Returns the process environment, with unset variables taken from the repository's `.env` file, if any. */
 export function readEnvironment(): NodeJS.ProcessEnv {

@@ -3,12 +3,14 @@ import path from 'node:path';
 import staticFiles from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 
+import { resolveServerPath } from '../config/resolveServerPath';
+
 const FONT_NAMES = ['ibm-plex-sans-arabic', 'noto-naskh-arabic'];
-const BRAND_DIRECTORY = path.join(__dirname, '../../assets/source');
+const BRAND_DIRECTORY = resolveServerPath('../assets/source');
 
 /** These need no database, so the page that reports an outage keeps its styles. */
 export async function assetRoutes(app: FastifyInstance): Promise<void> {
-  await app.register(staticFiles, { prefix: '/assets', root: path.join(__dirname, 'assets') });
+  await app.register(staticFiles, { prefix: '/assets', root: resolveServerPath('console/assets') });
   app.get('/assets/mark.svg', (_request, reply) => reply.sendFile('mark.svg', BRAND_DIRECTORY));
 
   for (const fontName of FONT_NAMES) {

@@ -1,9 +1,8 @@
-import path from 'node:path';
-
 import view from '@fastify/view';
 import { Eta } from 'eta';
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
+import { resolveServerPath } from '../config/resolveServerPath';
 import { prepareErrorReply } from '../http/prepareErrorReply';
 import { RequestError } from '../http/RequestError';
 import { renderPage } from './renderPage';
@@ -19,7 +18,7 @@ function sendErrorPage(error: FastifyError, _request: FastifyRequest, reply: Fas
 export async function registerViews(app: FastifyInstance): Promise<void> {
   await app.register(view, {
     engine: { eta: new Eta() },
-    root: path.join(__dirname, 'views'),
+    root: resolveServerPath('console/views'),
     production: true,
   });
 

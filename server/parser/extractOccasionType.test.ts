@@ -11,6 +11,7 @@ describe('extractOccasionType', () => {
     ['ملچتي يوم الخميس', 'engagement'],
     ['سماية ولدنا', 'aqeeqah'],
     ["Maryam's graduation dinner", 'graduation'],
+    ['ندعوكم لتناول العشاء، دامت دياركم عامرة بالأفراح', 'dinner'],
     ['عشاكم عندي', 'dinner'],
     ['a farewell dinner', 'dinner'],
     ['الغبقة بعد صلاة العشاء في قاعة الملكة', 'other'],

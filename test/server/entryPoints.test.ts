@@ -1,4 +1,4 @@
-import { spawn, spawnSync } from 'node:child_process';
+import { execSync, spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import path from 'node:path';
@@ -27,9 +27,11 @@ function runScript(scriptArguments: string[], environment = {}) {
   });
 }
 
-describe('main.ts', () => {
+describe('the production bundle', () => {
+  beforeAll(() => void execSync('npm run build', buildSpawnOptions()));
+
   it('exits and names an invalid variable', () => {
-    expect(runScript(['main.ts'], { SERVER_SECRET: 'short' })).toMatchObject({
+    expect(runScript(['dist/main.js'], { SERVER_SECRET: 'short' })).toMatchObject({
       status: 1,
       stderr: expect.stringContaining('SERVER_SECRET'),
     });
@@ -38,11 +40,7 @@ describe('main.ts', () => {
   it('finishes a request in progress before it exits on SIGTERM', async () => {
     const gateway = createServer().unref();
     const environment = { KANNEL_URL: `http://127.0.0.1:${await listenOnLoopback(gateway)}` };
-    const child = spawn(
-      process.execPath,
-      ['--require', 'tsx/cjs', 'main.ts'],
-      buildSpawnOptions(environment),
-    );
+    const child = spawn(process.execPath, ['dist/main.js'], buildSpawnOptions(environment));
     const exit = once(child, 'exit');
     const origin = await waitForOutput(child, LOOPBACK_ORIGIN);
     const response = fetch(`${origin}/otp/send`, {

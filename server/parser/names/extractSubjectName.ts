@@ -25,11 +25,16 @@ const KUNYA_KEYS = ['ابو', 'ام', 'بو', 'ال'];
 const MAX_CARD_TOKEN_COUNT = 200;
 const MAX_POSSESSOR_LENGTH = 7;
 
-/** Reads the names of "Sara & Omar's wedding". */
+/** Reads the names of "Sara & Omar's wedding" and of "Sara & Omar are getting married". */
 function readPossessors(tokens: Token[], occasion: Span): Name[] {
-  const end = [2, 3, 4]
+  const isPossessive = (index: number): boolean =>
+    getKey(tokens, index) === "'" && getKey(tokens, index + 1) === 's';
+  const end = [1, 2, 3, 4]
     .map((distance) => occasion.start - distance)
-    .find((index) => getKey(tokens, index) === "'" && getKey(tokens, index + 1) === 's');
+    .find(
+      (index) =>
+        isPossessive(index) || (getKey(tokens, index) === 'are' && getKey(tokens, index + 1) === 'getting'),
+    );
   if (end === undefined) return [];
   for (
     let start = Math.max(getLine(tokens, end).start, end - MAX_POSSESSOR_LENGTH);

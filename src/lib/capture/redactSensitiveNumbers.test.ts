@@ -1,6 +1,12 @@
 import { redactSensitiveNumbers } from './redactSensitiveNumbers';
 
 describe('redactSensitiveNumbers', () => {
+  it.each([' ـ ', '—', '_', '٫'])('keeps a date whose separator is %j', (separator) => {
+    const date = ['١٧', '١١', '١٤٤٨'].join(separator);
+
+    expect(redactSensitiveNumbers(date)).toBe(date);
+  });
+
   it.each([
     '0550001234',
     '٠٥٥٠٠٠١٢٣٤',

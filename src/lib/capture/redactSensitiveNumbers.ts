@@ -23,14 +23,14 @@ const GAP = '[ \\t\\u00a0\\u2009\\u202f\\p{Cf}]';
 const DAY = '(?:0?[1-9]|[12][0-9]|3[01])';
 const YEAR = '(?:14|20)[0-9]{2}';
 const SLASH = `${GAP}{0,3}[/\\\\]${GAP}{0,3}`;
-const DATE_SEPARATOR = `${GAP}{0,3}[-–.]${GAP}{0,3}`;
+const DATE_SEPARATOR = `${GAP}{0,3}[-.]${GAP}{0,3}`;
 
 /** Dates and times whose digits could otherwise be taken for part of a phone number. */
 const DATE_AND_TIME_FORMATS = [
   `${DAY}${DATE_SEPARATOR}${DAY}${DATE_SEPARATOR}${YEAR}`,
   `${YEAR}${DATE_SEPARATOR}${DAY}${DATE_SEPARATOR}${DAY}`,
   `(?<![0-9] )(?:${DAY} ${DAY} ${YEAR}|${YEAR} ${DAY} ${DAY})`,
-  `${YEAR} ?[-–] ?${YEAR}(?![-–][0-9])`,
+  `${YEAR} ?- ?${YEAR}(?!-[0-9])`,
   `(?<![0-9][-.])[0-9]{1,2}[-.]${DAY}[-.][0-9]{1,4}(?![-.][0-9])`,
   `(?<![0-9][-.])[12][0-9]{3}[-.]${DAY}[-.]${DAY}(?![-.][0-9])`,
   `[0-9]{1,4}(?:${SLASH}(?:${YEAR}|[0-9]{1,2})){2}`,
@@ -45,10 +45,17 @@ const IBAN = new RegExp(
   `(?<![a-z])[a-z]{2}${GAP}?[0-9]{2}${GAP}?(?:[a-z]{4})?(?:(?:${GAP}|-){0,2}[0-9]){14,26}[a-z0-9]{0,12}`,
   'giu',
 );
-const DIGIT_GROUPS = new RegExp(`\\(?\\+?[0-9]+(?:(?:(?:${GAP}|[\\p{Pd}ـ_()]){1,4}|[.٫])[0-9]+)*\\+?`, 'gu');
+const DIGIT_GROUPS = new RegExp(`\\(?\\+?[0-9]+(?:(?:(?:${GAP}|[-()]){1,4}|\\.)[0-9]+)*\\+?`, 'gu');
 
 /** A WhatsApp chat link is itself a phone number. */
 const PHONE_LINK = /(?:https?:\/\/)?(?:wa\.me\/|api\.whatsapp\.com\/send)\S*/gi;
+
+/** Gives every digit set, dash and decimal separator one form, without changing the offsets in `text`. */
+function normalizeNumbers(text: string): string {
+  return toLatinDigits(text)
+    .replace(/[\p{Pd}ـ_]/gu, '-')
+    .replace(/٫/g, '.');
+}
 
 /** Hides the matches of `pattern` without changing the offsets in `text`. */
 function maskMatches(text: string, pattern: RegExp): string {
@@ -99,7 +106,7 @@ function findLongNumbers(text: string): TextRange[] {
 /** Removes phone, IBAN and card numbers in any digit set and spacing. Dates, times and other links stay intact. */
 export function redactSensitiveNumbers(rawText: string): string {
   const text = rawText.replace(PHONE_LINK, '');
-  const textWithoutLinks = maskMatches(toLatinDigits(restoreDateDots(text)), LINK_PATTERN);
+  const textWithoutLinks = maskMatches(normalizeNumbers(restoreDateDots(text)), LINK_PATTERN);
   const remainingText = maskMatches(maskMatches(textWithoutLinks, IBAN), DATE_OR_TIME);
   const ranges = [...findRanges(textWithoutLinks, IBAN), ...findLongNumbers(remainingText)];
   ranges.sort((first, second) => first.start - second.start);

@@ -12,6 +12,7 @@ export const WELCOME_PHRASES = createPhraseSet(
    العشا عندنا, العشاء عندي, الغدا عندي, الغدا عندنا, العزيمة عندي, العزيمة عندنا, سيقام بمشيئة,
    سيقام بإذن, سيقام حفل, يقام حفل, come to my, come to our, join me, join the celebration, الداعي,
    الداعون, الداعية, دعوة زفاف, دعوة زواج, دعوة خطوبة, دعوة عشاء, دعوة تخرج, دعوة عقد قران,
+   بهذه المناسبة, بهالمناسبة, are getting engaged,
    wedding invitation, are getting married, we're getting married, rsvp, your presence, see you there,
    together with their families, come over, please come, hope you can, would love to, all welcome`,
   CONJUNCTION_PREFIXES,

@@ -22,7 +22,8 @@ export const OCCASION_PHRASES = createLexicon<OccasionType | 'unrelated'>(
       ملجتي, ملكته, ملكتها, ملكتنا, خطوبتي, خطوبتنا, خطوبته, خطوبتها, خطوبتهما, خطبتي, عقد القران,
       يعقد قران, سيعقد قران, حفل قران, عقد قراني, عقد قرانه, عقد قرانها, عقد قراننا, عقد قرانهما, عقد نكاح,
       عقد النكاح, عقد زواج, كتب كتاب, كتب الكتاب, كتب كتابي, كتب كتابنا, جاهة, حفل شبكة, قراءة فاتحة,
-      nikah, nikkah, milka, milkah, melcha, katb kitab, katb el kitab, katb ketab, engaged`,
+      nikah, nikkah, milka, milkah, melcha, katb kitab, katb el kitab, katb ketab, engaged,
+      getting engaged`,
     aqeeqah: `${listTitleWords('aqeeqah')}, عقيقته, عقيقتها, تميمته, تميمتها, تمايم, تمايمه, سمايته, سبوع,
       طلوعة, aqiqa, aqeeqa, akika`,
     graduation: `${listTitleWords('graduation')}, تخرجي, تخرجه, تخرجها, تخرجنا, تخرجهم, تخريج, grad party,
@@ -52,7 +53,7 @@ export const OCCASION_HINTS = createLexicon(
     graduation:
       'خريج, خريجة, خريجين, خريجات, تخرجت, درجة الدكتوراه, درجة الماجستير, class of, graduated, graduate',
     unrelated: `قاعة أفراح, قاعة الأفراح, صالة أفراح, صالة الأفراح, قصر الأفراح, للأفراح, دامت الأفراح,
-      قاعة العروس`,
+      قاعة العروس, عامرة بالأفراح, دامت أفراحكم`,
   },
   NOUN_PREFIXES.filter((prefix) => prefix !== 'لل'),
 );
