@@ -1,5 +1,5 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 
 import { DayEvents } from '@/components/calendar/DayEvents';
 import { MonthCalendarPanel } from '@/components/calendar/MonthCalendar';
@@ -20,6 +20,8 @@ export default function CalendarScreen(): ReactNode {
   // Null follows today, also across midnight.
   const [chosenDate, setChosenDate] = useState<LocalDate | null>(null);
   const selectedDate = chosenDate ?? today;
+  // The grid responds first; the list under it follows.
+  const listedDate = useDeferredValue(selectedDate);
   const yearMonth = toYearMonth(selectedDate);
   const monthEvents = events.filter((event) => event.date?.startsWith(yearMonth));
   const getAnnotation = useEventAnnotations(monthEvents);
@@ -48,7 +50,7 @@ export default function CalendarScreen(): ReactNode {
           onSelectDate={setChosenDate}
           onMonthChange={(month) => setChosenDate(selectDefaultDate(month, events, today))}
         />
-        <DayEvents date={selectedDate} events={monthEvents.filter((event) => event.date === selectedDate)} />
+        <DayEvents date={listedDate} />
       </TabContent>
     </TabScreen>
   );

@@ -5,11 +5,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useToday } from '@/hooks/clockHooks';
+import { useDeferredEvents } from '@/hooks/useEvents';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { getAllowedDateRange, isDateInRange } from '@/lib/date/dateRange';
 import type { LocalDate } from '@/lib/date/localDate';
 import { findConflictingEventIds } from '@/lib/event/conflicts';
-import type { Event } from '@/lib/event/Event';
 
 import { EventRow } from '../event/EventRow';
 import { ListRow } from '../ui/ListRow';
@@ -36,12 +36,8 @@ function EmptyDay({ date }: { date: LocalDate }): ReactNode {
   );
 }
 
-interface DayEventsProps {
-  date: LocalDate;
-  events: readonly Event[];
-}
-
-export function DayEvents({ date, events }: DayEventsProps): ReactNode {
+export function DayEvents({ date }: { date: LocalDate }): ReactNode {
+  const events = useDeferredEvents().filter((event) => event.date === date);
   const { formatDualDate } = useLocalizer();
   const conflictingIds = findConflictingEventIds(events);
 

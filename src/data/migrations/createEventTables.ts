@@ -30,4 +30,11 @@ export const createEventTables = `
     id TEXT PRIMARY KEY NOT NULL,
     deletedAt INTEGER NOT NULL
   );
+
+  -- An id has an event or a tombstone, never both.
+  CREATE TRIGGER deleteTombstoneOfEvent AFTER INSERT ON events
+  BEGIN DELETE FROM tombstones WHERE id = NEW.id; END;
+
+  CREATE TRIGGER deleteEventOfTombstone AFTER INSERT ON tombstones
+  BEGIN DELETE FROM events WHERE id = NEW.id; END;
 `;
