@@ -4,16 +4,20 @@ import { ScrollView } from 'react-native';
 
 interface BottomSheetModalProps {
   ref: Ref<{ present(): void; dismiss(): void }>;
+  onChange(index: number): void;
   onDismiss(): void;
   children: ReactNode;
 }
 
 /** Unlike the library's own mock, this renders its children only while it is presented. */
-export function BottomSheetModal({ ref, onDismiss, children }: BottomSheetModalProps) {
+export function BottomSheetModal({ ref, onChange, onDismiss, children }: BottomSheetModalProps) {
   const [isPresented, setIsPresented] = useState(false);
 
   useImperativeHandle(ref, () => ({
-    present: () => setIsPresented(true),
+    present: () => {
+      setIsPresented(true);
+      onChange(0);
+    },
     dismiss: () => {
       setIsPresented(false);
       onDismiss();

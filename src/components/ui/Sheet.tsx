@@ -5,7 +5,7 @@ import {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -70,23 +70,23 @@ export function Sheet({ title, isOpen, onClose, onDismissed, children }: SheetPr
   const { t } = useLocalizer();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
-  // Calling dismiss() on a modal that is not presented prevents it from opening again.
-  const isPresentedRef = useRef(false);
+  const [hasFinishedOpening, setHasFinishedOpening] = useState(false);
 
   useHardwareBack(isOpen, onClose);
 
   useEffect(() => {
-    if (isOpen) {
-      Keyboard.dismiss();
-      isPresentedRef.current = true;
-      modalRef.current?.present();
-    } else if (isPresentedRef.current) {
-      modalRef.current?.dismiss();
-    }
+    if (!isOpen) return;
+    Keyboard.dismiss();
+    modalRef.current?.present();
   }, [isOpen]);
 
+  // The library loses a dismiss() during the opening animation, and one on a closed sheet blocks the next opening.
+  useEffect(() => {
+    if (!isOpen && hasFinishedOpening) modalRef.current?.dismiss();
+  }, [isOpen, hasFinishedOpening]);
+
   const handleDismiss = (): void => {
-    isPresentedRef.current = false;
+    setHasFinishedOpening(false);
     onClose();
     onDismissed?.();
   };
@@ -103,6 +103,7 @@ export function Sheet({ title, isOpen, onClose, onDismissed, children }: SheetPr
         backdropComponent={Backdrop}
         backgroundComponent={Background}
         handleComponent={Handle}
+        onChange={(index) => setHasFinishedOpening(index >= 0)}
         onDismiss={handleDismiss}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
