@@ -6,6 +6,7 @@ test('calendar', async ({ app }) => {
   await app.selectDate('2027-01-14');
   await captureScreen(app, 'calendar');
   await app.selectDate('2027-01-18');
+  await app.scrollToEnd();
   await captureScreen(app, 'calendar-empty-day');
 });
 

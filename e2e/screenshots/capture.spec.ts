@@ -31,8 +31,9 @@ test('add sheet and paste', async ({ app }) => {
   await app.pressButton(app.t('event.add'));
   await captureScreen(app, 'add-sheet');
   await app.openField(app.t('capture.methods.paste.title'));
+  await captureScreen(app, 'paste', app.t('paste.privacy'));
   await app.pressButton(app.t('common.continue'));
-  await captureScreen(app, 'paste');
+  await captureScreen(app, 'paste-empty');
 });
 
 for (const permission of ['undetermined', 'denied']) {

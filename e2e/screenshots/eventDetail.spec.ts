@@ -18,8 +18,9 @@ test('long event without notification permission', async ({ app }) => {
     storage: { [PREVIEW_STORAGE_KEYS.notificationPermission]: 'denied' },
   });
   await captureScreen(app, 'detail-long-names');
+  await captureScreen(app, 'detail-notifications-denied', app.t('common.openSettings'));
   await app.selectOption(app.t('event.attendance.future.skipped'));
-  await captureScreen(app, 'detail-notifications-denied');
+  await captureScreen(app, 'detail-scrolled');
   await app.pressButton(app.t('common.edit'));
   await captureScreen(app, 'form-long-names');
 });

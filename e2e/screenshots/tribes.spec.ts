@@ -37,7 +37,7 @@ test('first visit', async ({ app }) => {
   await captureScreen(app, 'tribes-countries');
   await app.selectOption(app.t('tribes.countries.SA'));
   await app.pressButton(app.t('tribes.chooseTribe'));
-  await captureScreen(app, 'tribes-picker', app.t('tribes.unlisted.title'));
+  await captureScreen(app, 'tribes-picker');
   await app.enterText(app.t('tribes.search'), 'xyz');
   await captureScreen(app, 'tribes-unlisted');
 });

@@ -12,23 +12,20 @@ export function formatReminder(
   return formatList([t('reminders.daysBefore', { count: Math.abs(dayOffset) }), formatTime(time)]);
 }
 
-/** Lists the enabled reminders on one line: by date if `eventDate` is known, and otherwise by offset. */
+/** Lists the enabled reminders, one on each line: by date if `eventDate` is known, and otherwise by offset. */
 export function formatReminderSummary(
   reminders: readonly Reminder[],
   eventDate: LocalDate | null,
   localizer: Localizer,
 ): string {
-  const { t, formatDayAndMonth, formatList, formatTime } = localizer;
-  const formatDay = (reminder: Reminder): string =>
+  const { formatDate, formatList, formatTime } = localizer;
+  const formatLine = (reminder: Reminder): string =>
     eventDate === null
-      ? t('reminders.daysBefore', { count: Math.abs(reminder.dayOffset) })
-      : formatDayAndMonth(getFireDate(reminder, eventDate), 'gregorian');
+      ? formatReminder(reminder, localizer)
+      : formatList([formatDate(getFireDate(reminder, eventDate)), formatTime(reminder.time)]);
 
-  return formatList(
-    sortReminders(reminders)
-      .filter((reminder) => reminder.enabled)
-      .map((reminder) =>
-        t('reminders.summaryItem', { day: formatDay(reminder), time: formatTime(reminder.time) }),
-      ),
-  );
+  return sortReminders(reminders)
+    .filter((reminder) => reminder.enabled)
+    .map(formatLine)
+    .join('\n');
 }

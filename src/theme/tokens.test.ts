@@ -34,7 +34,7 @@ describe.each(Object.values(THEMES))(
   '$colorScheme theme contrast',
   ({ colors, occasionColors, densityColors }) => {
     it.each(densityColors)('is sufficient for text on the density colour %s', (background) => {
-      expect(getContrastRatio(colors.text, background)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+      expect(getContrastRatio(colors.onGold, background)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
     });
 
     it.each(COLOR_PAIRS)('is sufficient for %s on %s', (text, background) => {

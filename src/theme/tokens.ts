@@ -24,6 +24,7 @@ const LIGHT_COLORS = {
   conflictBadge: '#C0281C',
   cardBorder: '#D9B871',
   cardAccent: '#E6CB8F',
+  onGold: '#13262C',
   cardTextMuted: '#DCE6E8',
   cardControl: 'rgba(255, 255, 255, 0.16)',
   backdrop: 'rgba(12, 28, 32, 0.42)',
@@ -66,7 +67,7 @@ export interface Theme {
   colorScheme: ColorScheme;
   colors: Record<ColorName, string>;
   occasionColors: Record<OccasionType, OccasionColors>;
-  /** Backgrounds under `text` for one, two, three, and four or more weddings on a date. */
+  /** Backgrounds under `onGold` for one, two, three, and four or more weddings on a date. */
   densityColors: string[];
   floatingShadow: string;
 }
@@ -97,7 +98,7 @@ export const THEMES: Record<ColorScheme, Theme> = {
       dinner: { card: '#6A4325', tint: '#E0B58C', surface: '#2E3736' },
       other: { card: '#45535A', tint: '#B4C3C9', surface: '#25383D' },
     },
-    densityColors: ['#38392B', '#4F472A', '#665526', '#7F631E'],
+    densityColors: ['#A8935F', '#BFA463', '#D4B260', '#EBC15A'],
     floatingShadow: '0 4px 12px rgba(0, 0, 0, 0.45)',
   },
 };

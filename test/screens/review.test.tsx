@@ -108,7 +108,7 @@ describe('review form', () => {
 
     await shareImages(services);
 
-    expect(screen.getByText('عندك دعوة محفوظة بالعنوان والتاريخ نفسيهما.')).toBeOnTheScreen();
+    expect(screen.getByText('عندك دعوة بنفس الاسم والتاريخ.')).toBeOnTheScreen();
   });
 
   it('shows the recognised text', async () => {

@@ -3,7 +3,14 @@ import { screen } from '@testing-library/react-native';
 import { createTestServices } from '../createTestServices';
 import { SERVER_ERROR } from '../factories/apiFixtures';
 import { renderApp } from '../renderApp';
-import { advanceTime, enterText, pressButton, selectOption, setOnline } from '../userActions';
+import {
+  advanceTime,
+  enterText,
+  pressButton,
+  returnToForeground,
+  selectOption,
+  setOnline,
+} from '../userActions';
 import { renderTribeCalendar } from './tribeActions';
 
 describe('tribe selection', () => {
@@ -64,6 +71,19 @@ describe('tribe calendar', () => {
     await renderApp({ services, initialUrl: '/tribes', now: new Date('2027-01-13T09:00') });
 
     expect(screen.getByText('آخر تحديث أمس ٤:٠٠ م')).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: /زواجان/ })).toBeOnTheScreen();
+  });
+
+  it('keeps the cached month while the server has no database', async () => {
+    const { services } = await renderTribeCalendar();
+    services.apiTransport.setError('GET /entries', {
+      code: 'database_unavailable',
+      message: 'الخدمة متوقفة',
+    });
+
+    await returnToForeground();
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/تعذّر التحديث/);
     expect(screen.getByRole('radio', { name: /زواجان/ })).toBeOnTheScreen();
   });
 

@@ -41,6 +41,8 @@ export interface MonthGridProps {
   selectedDate: LocalDate | null;
   /** Whether each day also shows its number in the other calendar. Default: true. */
   hasSecondaryDay?: boolean;
+  /** Dims and disables the days while their annotations load, so that they do not look free. */
+  isLoading?: boolean;
   getAnnotation(date: LocalDate, isSelected: boolean): DayAnnotation | null;
   onSelectDate(date: LocalDate): void;
 }
@@ -50,6 +52,7 @@ export function MonthGrid({
   range,
   selectedDate,
   hasSecondaryDay = true,
+  isLoading = false,
   getAnnotation,
   onSelectDate,
 }: MonthGridProps): ReactNode {
@@ -68,7 +71,7 @@ export function MonthGrid({
         annotation={getAnnotation(date, date === selectedDate)}
         hasSecondaryDay={hasSecondaryDay}
         isSelected={date === selectedDate}
-        isDisabled={!isDateInRange(date, range)}
+        isDisabled={isLoading || !isDateInRange(date, range)}
         onSelect={onSelectDate}
       />
     );

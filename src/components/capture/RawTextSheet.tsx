@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useLocalizer } from '@/hooks/useLocalizer';
+import { hasArabicLetter } from '@/lib/text/bidi';
 import { SPACING } from '@/theme/tokens';
 
 import { AppText } from '../ui/AppText';
@@ -18,7 +19,9 @@ export function RawTextSheet({ text, ...sheetProps }: RawTextSheetProps): ReactN
   return (
     <Sheet title={t('review.rawText')} {...sheetProps}>
       <Panel style={styles.panel}>
-        <AppText selectable>{text}</AppText>
+        <AppText selectable isCentered style={{ writingDirection: hasArabicLetter(text) ? 'rtl' : 'ltr' }}>
+          {text}
+        </AppText>
       </Panel>
       <CopyButton label={t('review.copyText')} text={text} />
     </Sheet>

@@ -9,15 +9,22 @@ import { RADII, SPACING } from '@/theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 
-export function ConflictBadge({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
+interface ConflictBadgeProps {
+  isLabelHidden?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function ConflictBadge({ isLabelHidden, style }: ConflictBadgeProps): ReactNode {
   const styles = useStyles();
   const { t } = useLocalizer();
   return (
     <View style={[styles.badge, style]}>
       <Icon icon={TriangleAlert} size="sm" color="onPrimary" />
-      <AppText variant="smallStrong" color="onPrimary" isCompact>
-        {t('event.conflict')}
-      </AppText>
+      {!isLabelHidden && (
+        <AppText variant="smallStrong" color="onPrimary" isCompact>
+          {t('event.conflict')}
+        </AppText>
+      )}
     </View>
   );
 }
@@ -29,6 +36,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: SPACING.xs,
     paddingHorizontal: SPACING.sm,
     paddingVertical: 3,
+    minHeight: 24,
     borderRadius: RADII.badge,
     backgroundColor: colors.conflictBadge,
   },

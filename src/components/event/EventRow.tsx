@@ -4,6 +4,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { buildEventTitle } from '@/lib/event/buildEventTitle';
@@ -40,6 +41,7 @@ interface EventRowProps {
 export function EventRow({ event, hasConflict, isFirst, isLast }: EventRowProps): ReactNode {
   const styles = useStyles();
   const { t, locale, formatDate, formatList, formatTime } = useLocalizer();
+  const isNarrow = useIsNarrowWindow();
   const title = buildEventTitle(event, locale);
   const time = event.startTime && formatTime(event.startTime);
   const label = formatList([
@@ -63,7 +65,7 @@ export function EventRow({ event, hasConflict, isFirst, isLast }: EventRowProps)
             {event.venueName !== null && <RowDetail icon={MapPin} text={event.venueName} />}
           </View>
         </View>
-        {hasConflict && <ConflictBadge />}
+        {hasConflict && <ConflictBadge isLabelHidden={isNarrow} />}
       </Touchable>
     </View>
   );

@@ -6,6 +6,7 @@ import type { OccasionType } from '@/lib/event/Event';
 import { RADII, SPACING } from '@/theme/tokens';
 
 import { Icon } from '../ui/Icon';
+import { Illustration } from '../ui/Illustration';
 import { CardBackground } from './CardBackground';
 import { OCCASION_ICONS } from './occasionIcons';
 
@@ -31,16 +32,16 @@ export function IllustratedCard({ occasionType, style }: IllustratedCardProps): 
 export function InvitationIllustration(): ReactNode {
   const styles = useStyles();
   return (
-    <View aria-hidden style={styles.illustration}>
+    <Illustration height={214} style={styles.illustration}>
       <IllustratedCard occasionType="engagement" style={styles.firstCard} />
       <IllustratedCard occasionType="aqeeqah" style={styles.secondCard} />
       <IllustratedCard occasionType="wedding" />
-    </View>
+    </Illustration>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  illustration: { width: 288, height: 214, alignSelf: 'center', alignItems: 'center' },
+  illustration: { width: 288, alignSelf: 'center', alignItems: 'center' },
   card: {
     width: 134,
     height: 184,

@@ -19,6 +19,7 @@ import { IconButton } from '../ui/IconButton';
 import { navigateBack } from '../ui/navigateBack';
 
 const ARCH_INSET = 44;
+const MAX_LARGE_TITLE_LENGTH = 30;
 
 function useTimingLabel(event: Event): string {
   const { t, formatRelativeDay } = useLocalizer();
@@ -41,11 +42,12 @@ interface EventDetailHeaderProps {
 }
 
 export function EventDetailHeader({ event, onEdit }: EventDetailHeaderProps): ReactNode {
-  const { t, locale, formatFullDate, formatHijriDate } = useLocalizer();
+  const { t, locale, formatFullDate, formatHijriDate, formatList } = useLocalizer();
   const chevrons = useChevrons();
   const insets = useSafeAreaInsets();
   const timingLabel = useTimingLabel(event);
   const timeLabel = useTimeLabel(event);
+  const title = buildEventTitle(event, locale);
 
   return (
     <View style={[styles.header, { paddingTop: insets.top + SPACING.md }]}>
@@ -64,29 +66,26 @@ export function EventDetailHeader({ event, onEdit }: EventDetailHeaderProps): Re
           {timingLabel}
         </AppText>
         <AppText
-          variant="title"
+          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'longCardTitle' : 'title'}
           role="heading"
           color="onPrimary"
           isCentered
           maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
           style={styles.title}
         >
-          {buildEventTitle(event, locale)}
+          {title}
         </AppText>
         {event.date !== null && (
           <>
             <AppText variant="bodyStrong" color="onPrimary" isCentered>
-              {formatFullDate(event.date)}
+              {event.endTime === null
+                ? formatList([formatFullDate(event.date), timeLabel])
+                : `${formatFullDate(event.date)}\n${timeLabel}`}
             </AppText>
             <AppText variant="caption" color="cardTextMuted" isCentered>
               {formatHijriDate(event.date)}
             </AppText>
           </>
-        )}
-        {timeLabel !== null && (
-          <AppText variant="rowTitleStrong" color="onPrimary" isCentered style={styles.timing}>
-            {timeLabel}
-          </AppText>
         )}
       </View>
     </View>

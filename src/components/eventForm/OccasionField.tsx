@@ -1,7 +1,7 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactNode, useState } from 'react';
 
 import { useEventFormField } from '@/hooks/useEventForm';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { OCCASION_TYPES, type OccasionType } from '@/lib/event/Event';
 
@@ -18,6 +18,7 @@ interface OccasionChipsProps {
 
 function OccasionChips({ value, onChange }: OccasionChipsProps): ReactNode {
   const { t } = useLocalizer();
+  const columnCount = useIsNarrowWindow() ? 2 : 3;
   const options = OCCASION_TYPES.map((type) => ({
     value: type,
     label: t(`event.occasion.${type}`),
@@ -27,7 +28,7 @@ function OccasionChips({ value, onChange }: OccasionChipsProps): ReactNode {
     <ChipGrid
       label={t('form.occasion')}
       options={options}
-      columnCount={3}
+      columnCount={columnCount}
       value={value ?? undefined}
       onChange={onChange}
     />
@@ -59,7 +60,7 @@ export function CompactOccasionField(): ReactNode {
       <PickerField
         {...fieldProps}
         label={t('form.occasion')}
-        icon={value ? OCCASION_ICONS[value] : ChevronDown}
+        icon={value ? OCCASION_ICONS[value] : undefined}
         placeholder={t('form.occasionPlaceholder')}
         value={value && t(`event.occasion.${value}`)}
         onPress={() => setIsSheetOpen(true)}

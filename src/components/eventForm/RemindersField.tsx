@@ -1,6 +1,7 @@
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useNow } from '@/hooks/clockHooks';
 import { useEventFormField, useEventFormSchedule } from '@/hooks/useEventForm';
@@ -8,6 +9,7 @@ import { useLocalizer } from '@/hooks/useLocalizer';
 import { formatReminderSummary } from '@/i18n/formatReminder';
 import { getReminderStatus } from '@/lib/reminder/reminderTiming';
 import { addFallbackReminder, suggestFallbackReminder } from '@/lib/reminder/suggestReminder';
+import { SPACING } from '@/theme/tokens';
 
 import { ReminderEditor } from '../reminder/ReminderEditor';
 import { ReminderRow } from '../reminder/ReminderRow';
@@ -35,7 +37,7 @@ export function RemindersField(): ReactNode {
   const fallback = suggestFallbackReminder(reminders, schedule, now);
 
   return (
-    <Field {...fieldProps}>
+    <Field {...fieldProps} style={styles.field}>
       <Panel>
         <ListRow
           icon={enabledReminders.length > 0 ? Bell : BellOff}
@@ -68,3 +70,5 @@ export function RemindersField(): ReactNode {
     </Field>
   );
 }
+
+const styles = StyleSheet.create({ field: { gap: SPACING.md } });

@@ -8,6 +8,7 @@ import { createThemedStyles } from '@/hooks/useTheme';
 import type { OccasionType } from '@/lib/event/Event';
 
 import { IllustratedCard } from '../event/InvitationIllustration';
+import { Illustration } from '../ui/Illustration';
 import { ListRow, type ListRowProps } from '../ui/ListRow';
 import { Panel } from '../ui/Panel';
 
@@ -19,13 +20,13 @@ interface NotificationIllustrationProps extends ListRowProps {
 function NotificationIllustration({ occasionType, ...rowProps }: NotificationIllustrationProps): ReactNode {
   const styles = useStyles();
   return (
-    <View aria-hidden style={styles.illustration}>
+    <Illustration height={HALO_SIZE} style={styles.illustration}>
       <View style={styles.halo} />
       <IllustratedCard occasionType={occasionType} style={styles.card} />
       <Panel style={styles.notification}>
         <ListRow {...rowProps} />
       </Panel>
-    </View>
+    </Illustration>
   );
 }
 

@@ -1,15 +1,16 @@
 import type { ReactNode } from 'react';
 
 import { useLocalizer } from '@/hooks/useLocalizer';
+import { formatReminder } from '@/i18n/formatReminder';
 import { createRange } from '@/lib/collection/createRange';
 import type { EventSchedule } from '@/lib/event/Event';
 import { MIN_DAY_OFFSET, type Reminder } from '@/lib/reminder/Reminder';
+import { getFireDate } from '@/lib/reminder/reminderTiming';
 
 import { TimePicker } from '../calendar/TimePicker';
+import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { ChipGrid } from '../ui/ChipGrid';
-import { Panel } from '../ui/Panel';
-import { ReminderRow } from './ReminderRow';
 
 const DAY_OFFSETS = createRange(MIN_DAY_OFFSET, 0).reverse();
 
@@ -26,13 +27,17 @@ export function ReminderTimeEditor({
   onChange,
   onDone,
 }: ReminderTimeEditorProps): ReactNode {
-  const { t } = useLocalizer();
+  const localizer = useLocalizer();
+  const { t, formatDate, formatList } = localizer;
 
   return (
     <>
-      <Panel>
-        <ReminderRow reminder={reminder} schedule={schedule} />
-      </Panel>
+      <AppText variant="bodyStrong" color="accent">
+        {formatList([
+          formatReminder(reminder, localizer),
+          schedule?.date && formatDate(getFireDate(reminder, schedule.date)),
+        ])}
+      </AppText>
       <ChipGrid
         label={t('reminders.day')}
         isLabelVisible

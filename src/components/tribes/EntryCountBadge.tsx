@@ -15,7 +15,7 @@ export function EntryCountBadge({ count }: { count: number }): ReactNode {
 
   return (
     <View style={[styles.badge, { backgroundColor }]}>
-      <AppText variant="smallStrong" isCentered allowFontScaling={false}>
+      <AppText variant="smallStrong" color="onGold" isCentered allowFontScaling={false}>
         {formatNumber(count)}
       </AppText>
     </View>

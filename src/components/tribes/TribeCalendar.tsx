@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Gem from 'lucide-react-native/icons/gem';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { useToday } from '@/hooks/clockHooks';
 import { useLocalizer } from '@/hooks/useLocalizer';
@@ -18,15 +17,20 @@ import { MonthCalendarPanel } from '../calendar/MonthCalendar';
 import { Button } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';
 import { Panel } from '../ui/Panel';
-import { SectionLabel } from '../ui/SectionLabel';
 import { Skeleton } from '../ui/Skeleton';
 import { EntryCountBadge } from './EntryCountBadge';
 
-function EntryList({ entries }: { entries: readonly PublicEntry[] }): ReactNode {
-  const { t } = useLocalizer();
+function EntryList({ date, entries }: { date: LocalDate; entries: readonly PublicEntry[] }): ReactNode {
+  const { t, formatDualDate } = useLocalizer();
   return (
     <Panel>
-      {entries.length === 0 && <ListRow icon={CalendarCheck} title={t('tribes.entryCount', { count: 0 })} />}
+      {entries.length === 0 && (
+        <ListRow
+          icon={CalendarCheck}
+          title={t('tribes.entryCount', { count: 0 })}
+          subtitle={formatDualDate(date)}
+        />
+      )}
       {entries.map(({ id, familyNames, city }) => (
         <ListRow key={id} icon={Gem} title={familyNames} subtitle={city} />
       ))}
@@ -49,7 +53,7 @@ export function TribeCalendar({
   onSelectDate,
   failureView,
 }: TribeCalendarProps): ReactNode {
-  const { t, formatDualDate } = useLocalizer();
+  const { t } = useLocalizer();
   const today = useToday();
   const entriesByDate = groupBy(entries ?? [], (entry) => entry.date);
 
@@ -67,6 +71,7 @@ export function TribeCalendar({
         range={getAllowedDateRange(today)}
         selectedDate={selectedDate}
         hasSecondaryDay={false}
+        isLoading={entries === undefined}
         gridReplacement={failureView}
         getAnnotation={getAnnotation}
         onSelectDate={onSelectDate}
@@ -74,14 +79,12 @@ export function TribeCalendar({
       />
       {!failureView && (
         <>
-          <View>
-            <SectionLabel>{formatDualDate(selectedDate)}</SectionLabel>
-            {entries ? (
-              <EntryList entries={entriesByDate.get(selectedDate) ?? []} />
-            ) : (
-              <Skeleton rowCount={1} />
-            )}
-          </View>
+          {entries ? (
+            <EntryList date={selectedDate} entries={entriesByDate.get(selectedDate) ?? []} />
+          ) : (
+            <Skeleton rowCount={1} />
+          )}
+
           <Button
             label={t('tribes.register')}
             onPress={() => router.navigate({ pathname: '/tribes/register', params: { date: selectedDate } })}

@@ -1,6 +1,4 @@
 import { router } from 'expo-router';
-import Globe from 'lucide-react-native/icons/globe';
-import UsersRound from 'lucide-react-native/icons/users-round';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -34,7 +32,6 @@ function CountryField(fieldProps: FieldProps): ReactNode {
       <PickerField
         {...fieldProps}
         label={t('tribes.country')}
-        icon={Globe}
         value={t(`tribes.countries.${countryCode}`)}
         onPress={() => setIsSheetOpen(true)}
       />
@@ -59,7 +56,6 @@ export function TribeField(fieldProps: FieldProps): ReactNode {
     <PickerField
       {...fieldProps}
       label={t('tribes.tribe')}
-      icon={UsersRound}
       value={tribe && getTribeName(tribe, locale)}
       placeholder={t('tribes.tribePlaceholder')}
       onPress={openTribePicker}

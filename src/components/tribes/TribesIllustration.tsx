@@ -5,6 +5,7 @@ import { createThemedStyles, useTheme } from '@/hooks/useTheme';
 import { RADII, SPACING } from '@/theme/tokens';
 
 import { IllustratedCard } from '../event/InvitationIllustration';
+import { Illustration } from '../ui/Illustration';
 
 /** The density level of each cell in a five-column grid; 0 is a free date. */
 const CELL_LEVELS = [0, 0, 1, 3, 0, 0, 2, 0, 4, 1, 0, 0, 0, 3, 2, 1, 0, 0, 4, 0];
@@ -15,7 +16,7 @@ export function TribesIllustration(): ReactNode {
   const levelColors = [colors.selectedBackground, ...densityColors];
 
   return (
-    <View aria-hidden style={styles.illustration}>
+    <Illustration height={184} style={styles.illustration}>
       <View style={styles.calendar}>
         <View style={styles.titleBar} />
         <View style={styles.grid}>
@@ -25,7 +26,7 @@ export function TribesIllustration(): ReactNode {
         </View>
       </View>
       <IllustratedCard occasionType="wedding" style={styles.card} />
-    </View>
+    </Illustration>
   );
 }
 

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
+import { Platform, StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { createThemedStyles } from '@/hooks/useTheme';
+import { hasArabicLetter } from '@/lib/text/bidi';
 import { type ColorName, MAX_FONT_SCALES, type TextVariant, TYPOGRAPHY } from '@/theme/tokens';
 
 interface AppTextProps extends TextProps {
@@ -29,6 +30,7 @@ export function AppText({
 }: AppTextProps): ReactNode {
   const { direction } = useLocalizer();
   const colorStyles = useColorStyles();
+  const isLatinSerif = variant in latinSerifStyles && !hasArabicLetter(String(textProps.children));
 
   return (
     <Text
@@ -37,6 +39,7 @@ export function AppText({
       {...textProps}
       style={[
         styles[variant],
+        isLatinSerif && latinSerifStyles[variant],
         styles[direction],
         isCentered ? styles.centered : styles.start,
         colorStyles[color],
@@ -50,6 +53,14 @@ export function AppText({
 const useColorStyles = createThemedStyles(({ colors }) =>
   Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
 );
+
+/** The serif line heights leave room for Arabic, which sets Latin lines too far apart. */
+const latinSerifStyles: Partial<Record<TextVariant, TextStyle>> = StyleSheet.create({
+  title: { lineHeight: 39 },
+  cardTitle: { lineHeight: 33 },
+  longCardTitle: { lineHeight: 27 },
+  heading: { lineHeight: 31 },
+});
 
 const styles = StyleSheet.create({
   ...TYPOGRAPHY,

@@ -20,7 +20,7 @@ interface ChipProps {
 
 export function Chip({ label, icon, isSelected, onPress, style }: ChipProps): ReactNode {
   const styles = useStyles();
-  const color = isSelected ? 'accent' : 'textMuted';
+  const color = isSelected ? 'accent' : 'text';
 
   const handlePress = (): void => {
     playSelectionHaptic();

@@ -8,8 +8,8 @@ import { MIN_TOUCH_SIZE, SPACING } from '@/theme/tokens';
 import { AppText } from './AppText';
 import { Chip } from './Chip';
 
-/** With this many columns, only a narrow gap leaves each chip 44 points on a 320-point screen. */
-const DENSE_COLUMN_COUNT = 5;
+/** With this many columns, only a narrow gap leaves room for each label on a 320-point screen. */
+const DENSE_COLUMN_COUNT = 4;
 
 export interface ChipOption<Value> {
   value: Value;

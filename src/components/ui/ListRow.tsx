@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
   },
-  mainBeforeTrailing: { paddingEnd: SPACING.xs },
+  mainBeforeTrailing: { paddingEnd: SPACING.sm },
   text: { flex: 1 },
   trailing: {
     maxWidth: '58%',

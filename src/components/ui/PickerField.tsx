@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,7 +12,8 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 interface PickerFieldProps extends FieldProps {
-  icon: LucideIcon;
+  /** Without it, the field ends with a chevron. */
+  icon?: LucideIcon;
   value: string | null;
   /** Muted text after the value. */
   detail?: string | null;
@@ -38,7 +40,7 @@ export function PickerField({
         onPress={onPress}
         style={boxStyle}
       >
-        <Icon icon={icon} color="textMuted" />
+        {icon && <Icon icon={icon} color="textMuted" />}
         <View style={styles.text}>
           <AppText color={value === null ? 'textMuted' : 'text'}>{value ?? placeholder}</AppText>
           {Boolean(detail) && (
@@ -47,6 +49,7 @@ export function PickerField({
             </AppText>
           )}
         </View>
+        {!icon && <Icon icon={ChevronDown} color="textMuted" />}
       </Touchable>
     </Field>
   );

@@ -9,7 +9,7 @@ import { SPACING } from '@/theme/tokens';
 export function Screen({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  return <View style={[styles.screen, { paddingTop: insets.top }]}>{children}</View>;
+  return <View style={[styles.screen, { paddingTop: Math.max(insets.top, SPACING.md) }]}>{children}</View>;
 }
 
 /** The scrolling body of a screen, with the standard margins and gaps. It ends clear of the home indicator. */

@@ -57,11 +57,11 @@ export const review = {
   copyText: 'انسخ النص',
   openText: 'اعرض النص كاملًا',
   openImage: 'كبّر صورة الدعوة',
-  duplicate: 'عندك دعوة محفوظة بالعنوان والتاريخ نفسيهما.',
+  duplicate: 'عندك دعوة بنفس الاسم والتاريخ.',
   openDuplicate: 'اعرضها',
   discard: 'احذف المسودة',
   discardDialog: {
-    title: 'تحذف المسودة؟',
+    title: 'حذف المسودة؟',
     message: 'تُحذف من مواجيب فقط، ويبقى الأصل حيث هو.',
     confirm: 'احذفها',
   },

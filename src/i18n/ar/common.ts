@@ -18,7 +18,7 @@ export const common = {
   goHome: 'إلى دعواتي',
   tabs: { index: 'الدعوات', calendar: 'التقويم', tribes: 'القبائل', settings: 'الإعدادات' },
   leave: {
-    title: 'تخرج دون حفظ؟',
+    title: 'الخروج دون حفظ؟',
     message: 'ما كتبته هنا لم يُحفظ بعد.',
     confirm: 'اخرج دون حفظ',
     cancel: 'أكمل الكتابة',

@@ -55,7 +55,7 @@ export const detail = {
   hosts: 'الداعون',
   notes: 'ملاحظات',
   deleteDialog: {
-    title: 'تحذف الدعوة؟',
+    title: 'حذف الدعوة؟',
     message: 'سنحذف «{{title, isolate}}» ونلغي تذكيراتها.',
     confirm: 'احذف الدعوة',
   },

@@ -20,7 +20,6 @@ export const reminders = {
   dayCount_many: '{{count, digits}} يومًا',
   dayCount_other: '{{count, digits}} يوم',
   day: 'قبل الموعد بكم يوم؟',
-  summaryItem: '{{day}} {{time}}',
   status: {
     disabled: 'متوقف',
     undated: 'يبدأ حين تضيف التاريخ',

@@ -44,7 +44,7 @@ export const backup = {
   export: 'صدّر نسخة',
   exportHint: 'لتحفظها، أو لتنتقل بين آيفون وأندرويد',
   import: 'استورد نسخة',
-  importHint: 'ترى ما سيُضاف قبل أن نضيفه',
+  importHint: 'راجع محتواها قبل إضافته',
   working: 'نجهّز الملف…',
   toAdd: 'للإضافة إلى دعواتك',
   toUpdate: 'في الملف نسخة أحدث',

@@ -39,7 +39,7 @@ export const home = {
     past: { title: 'No past invitations', message: 'An invitation moves here once its day has passed.' },
     undated: {
       title: 'Every invitation has a date',
-      message: 'An invitation whose date is not set yet waits here.',
+      message: 'Invitations without a date appear here.',
     },
   },
 };

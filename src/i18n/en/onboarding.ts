@@ -1,5 +1,5 @@
 export const onboarding = {
-  tagline: 'Every invitation in one place, and none missed',
+  tagline: 'Never miss an invitation',
   features: {
     capture: 'Take a screenshot and it is saved',
     reminders: 'Reminders the night before and on the day',
@@ -9,7 +9,7 @@ export const onboarding = {
   skip: 'Skip',
   sample: { title: 'Wedding of Fahad', venue: 'Al Reem Hall' },
   notifications: {
-    title: 'Reminded in time',
+    title: 'Timely reminders',
     message:
       'One reminder the night before and one that morning, so you can arrange the gift and the drive. For that we need to send you notifications.',
     allow: 'Turn on reminders',

@@ -11,7 +11,6 @@ export const reminders = {
   dayCount_one: '{{count, digits}} day',
   dayCount_other: '{{count, digits}} days',
   day: 'How long before?',
-  summaryItem: '{{day}} {{time}}',
   status: {
     disabled: 'Off',
     undated: 'Starts when you add the date',

@@ -48,8 +48,8 @@ export const registration = {
     'Everyone can see only the date, the two family names and the city. Your number is never shown.',
   submit: 'Send for review',
   done: {
-    title: 'Received, and congratulations',
-    message: 'The wedding appears in the tribe calendar once one of our staff has reviewed it.',
+    title: 'Congratulations!',
+    message: 'We have your submission. It appears in the tribe calendar once our staff have reviewed it.',
     action: 'Track your submission',
   },
   errors: {
@@ -62,7 +62,7 @@ export const registration = {
 };
 
 export const verification = {
-  title: 'Confirm your number',
+  title: 'Verify number',
   sendCode: 'Send me a code',
   prompt: 'Enter the code sent to {{phone}}',
   code: 'Confirmation code',

@@ -7,3 +7,7 @@ export function isolateText(text: string): string {
 export function forceLeftToRight(text: string): string {
   return `\u202D${text}\u202C`;
 }
+
+export function hasArabicLetter(text: string): boolean {
+  return /[\u0621-\u064A]/.test(text);
+}
