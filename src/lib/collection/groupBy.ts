@@ -1,4 +1,4 @@
-/** Groups `items` by key, preserving order. Hermes has no `Map.groupBy`. */
+/** Groups `items` by key, preserving order. Hermes has no built-in for this. */
 export function groupBy<Item, Key>(items: readonly Item[], getKey: (item: Item) => Key): Map<Key, Item[]> {
   const groups = new Map<Key, Item[]>();
   for (const item of items) {
