@@ -30,5 +30,7 @@ module.exports = {
   projects: [logicProject, createPlatformProject('ios'), createPlatformProject('android')],
   // The first screen test of a file also transforms and loads every route.
   testTimeout: 120_000,
+  // The default leaves one core idle, which doubles the time on a two-core machine.
+  maxWorkers: '100%',
   workerIdleMemoryLimit: '1500MB',
 };

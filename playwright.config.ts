@@ -13,6 +13,7 @@ const SCREENSHOT_VARIANTS = [
 
 export default defineConfig<AppOptions>({
   fullyParallel: true,
+  workers: 2,
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

@@ -20,7 +20,7 @@ describe('event detail', () => {
   it('shows the Hijri date beside the Gregorian one', async () => {
     await renderDetail();
 
-    expect(screen.getByText('الخميس ١٤ يناير ٢٠٢٧')).toBeOnTheScreen();
+    expect(screen.getByText('الخميس ١٤ يناير ٢٠٢٧، ٨:٠٠ م')).toBeOnTheScreen();
     expect(screen.getByText('٦ شعبان ١٤٤٨ هـ')).toBeOnTheScreen();
   });
 
