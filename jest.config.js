@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 process.env.TZ = 'Asia/Riyadh';
 process.env.EXPO_PUBLIC_API_URL = 'https://api.example.com';
 
@@ -31,6 +33,6 @@ module.exports = {
   // The first screen test of a file also transforms and loads every route.
   testTimeout: 120_000,
   // The default leaves one core idle, which doubles the time on a two-core machine.
-  maxWorkers: '100%',
+  maxWorkers: Math.min(availableParallelism(), 8),
   workerIdleMemoryLimit: '1500MB',
 };
